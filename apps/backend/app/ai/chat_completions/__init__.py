@@ -1,0 +1,3 @@
+from app.ai.chat_completions.client import ChatCompletionsModel
+
+__all__ = ["ChatCompletionsModel"]
