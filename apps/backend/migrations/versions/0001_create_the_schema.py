@@ -219,7 +219,6 @@ def upgrade() -> None:
             sa.Enum("inbox", "sentitems", name="mailfolder", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("is_removed", sa.Boolean(), nullable=False),
         sa.Column("internet_message_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("references", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("from_address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
