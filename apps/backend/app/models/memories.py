@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field
+
+from app.clock import get_utc_now
+from app.models.base import FeedResource, SyncedRow, UserOwnedRow, build_feed_index
+
+
+class Memory(UserOwnedRow, SyncedRow, table=True):
+    __tablename__ = "memories"
+    __table_args__ = (build_feed_index(),)
+    resource = FeedResource.MEMORIES
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    fact: str
+    source_conversation_id: UUID | None = None
+    created_at: datetime = Field(default_factory=get_utc_now)
+    updated_at: datetime = Field(default_factory=get_utc_now)

@@ -1,0 +1,3 @@
+from app.jobs import JobDefinition
+
+JOBS: list[JobDefinition] = []
