@@ -1,7 +1,7 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import type { DatabaseProvider } from './database';
+import type { DatabaseFiles } from './databaseConnection';
 
 type Unsubscribe = () => void;
 
@@ -14,7 +14,7 @@ export interface PlatformServices {
   biometrics: Biometrics;
   clipboard: Clipboard;
   connectivity: Connectivity;
-  database: DatabaseProvider;
+  databaseFiles: DatabaseFiles;
   files: FileService;
   haptics: Haptics;
   notifications: NotificationService;
@@ -80,7 +80,6 @@ export interface FileService {
   createUploadForm(file: LocalFile): Promise<FormData>;
   findCached(descriptor: FileDescriptor): Promise<LocalFile | null>;
   saveToCache(descriptor: FileDescriptor, content: ArrayBuffer): Promise<LocalFile>;
-  readAsDataUri(file: LocalFile): Promise<string>;
   open(file: LocalFile): Promise<void>;
   share(file: LocalFile): Promise<void>;
   /** Deletes every persisted and cached file. */
@@ -120,6 +119,8 @@ export interface DateTimePickerProps {
   value: Date;
   minimumDate: Date;
   colorScheme: 'light' | 'dark';
+  /** Draws a control that opens the system's dialog, where the picker is not inline. */
+  renderButton(props: { label: string; onPress(): void }): ReactNode;
   onChange(value: Date): void;
 }
 
@@ -132,7 +133,8 @@ export interface HtmlViewProps {
   onLinkPress(url: string): void;
 }
 
-export type RichTextFormat = 'bold' | 'italic' | 'underline' | 'unorderedList' | 'orderedList';
+export const RICH_TEXT_FORMATS = ['bold', 'italic', 'underline', 'unorderedList'] as const;
+export type RichTextFormat = (typeof RICH_TEXT_FORMATS)[number];
 
 export interface RichTextEditorHandle {
   focus(): void;

@@ -1,0 +1,79 @@
+import { TextInput } from 'react-native';
+
+import { createNativePlatform } from '@/platform/native';
+import type { Connectivity, PlatformServices, SecureStore } from '@/platform/types';
+
+import { browserDatabaseFiles } from '../browserDatabaseFiles';
+import { DateTimePicker } from './DateTimePicker';
+import type { SimulatedDevice } from './device';
+import { files } from './files';
+import { HtmlView } from './HtmlView';
+import { RichTextEditor } from './RichTextEditor';
+
+const secureStore: SecureStore = {
+  getItem: async (key) => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  deleteItem: async (key) => localStorage.removeItem(key),
+};
+
+const connectivity: Connectivity = {
+  subscribe(listener) {
+    const controller = new AbortController();
+    const notify = () => listener(navigator.onLine);
+    window.addEventListener('online', notify, { signal: controller.signal });
+    window.addEventListener('offline', notify, { signal: controller.signal });
+    notify();
+    return () => controller.abort();
+  },
+};
+
+/** The native services, with a stand-in for each one that cannot run in a browser. */
+export function createBrowserPlatform(apiUrl: string): PlatformServices {
+  const tapListeners = new Set<(path: string) => void>();
+  const device: SimulatedDevice = {
+    biometrics: window.cleardayBiometrics ?? 'accept',
+    notifications: [],
+    tapNotification: ({ path }) => tapListeners.forEach((listener) => listener(path)),
+    runBackgroundTask: () => Promise.reject(new Error('No background task is defined.')),
+  };
+  window.cleardayDevice = device;
+
+  return {
+    ...createNativePlatform(apiUrl),
+    backgroundTask: {
+      define(runTask) {
+        device.runBackgroundTask = runTask;
+      },
+      register: async () => {},
+      unregister: async () => {},
+    },
+    biometrics: {
+      isEnrolled: async () => device.biometrics !== 'unenrolled',
+      authenticate: async () => device.biometrics === 'accept',
+    },
+    clipboard: { copyText: (text) => void navigator.clipboard.writeText(text) },
+    connectivity,
+    databaseFiles: browserDatabaseFiles,
+    files,
+    haptics: { signalThreshold: () => {}, signalSuccess: () => {} },
+    notifications: {
+      requestPermission: async () => true,
+      async show(notification) {
+        device.notifications.push(notification);
+      },
+      async dismissAll() {
+        device.notifications = [];
+      },
+      takeLaunchPath: () => null,
+      subscribeToTaps(listener) {
+        tapListeners.add(listener);
+        return () => tapListeners.delete(listener);
+      },
+    },
+    secureStore,
+    DateTimePicker,
+    HtmlView,
+    RichTextEditor,
+    SheetTextInput: TextInput,
+  };
+}

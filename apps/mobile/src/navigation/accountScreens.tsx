@@ -1,0 +1,9 @@
+export type AccountParamList = {
+  MailConnect: undefined;
+  Team: undefined;
+  Feedback: undefined;
+};
+
+export function renderAccountScreens() {
+  return null;
+}

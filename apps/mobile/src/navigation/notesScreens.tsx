@@ -1,0 +1,7 @@
+export type NotesParamList = {
+  NoteEditor: { noteId?: string; conversationId?: string } | undefined;
+};
+
+export function renderNotesScreens() {
+  return null;
+}

@@ -1,0 +1,38 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import Clipboard from '@react-native-clipboard/clipboard';
+
+import { expoDatabaseFiles } from '../expoDatabaseFiles';
+import type { PlatformServices } from '../types';
+import { authBrowser } from './authBrowser';
+import { backgroundTask } from './backgroundTask';
+import { biometrics } from './biometrics';
+import { createConnectivity } from './connectivity';
+import { DateTimePicker } from './DateTimePicker';
+import { files } from './files';
+import { haptics } from './haptics';
+import { HtmlView } from './HtmlView';
+import { notifications } from './notifications';
+import { openUrl } from './openUrl';
+import { RichTextEditor } from './RichTextEditor';
+import { secureStore } from './secureStore';
+
+export function createNativePlatform(apiUrl: string): PlatformServices {
+  return {
+    apiUrl,
+    authBrowser,
+    backgroundTask,
+    biometrics,
+    clipboard: { copyText: (text) => Clipboard.setString(text) },
+    connectivity: createConnectivity(apiUrl),
+    databaseFiles: expoDatabaseFiles,
+    files,
+    haptics,
+    notifications,
+    secureStore,
+    openUrl,
+    DateTimePicker,
+    HtmlView,
+    RichTextEditor,
+    SheetTextInput: BottomSheetTextInput,
+  };
+}
