@@ -1,0 +1,16 @@
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+interface DividerProps {
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Divider({ style }: DividerProps) {
+  const { colors } = useTheme();
+  return <View style={[styles.line, { backgroundColor: colors.border }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  line: { height: 1 },
+});

@@ -1,0 +1,3 @@
+export { CharacterCounter } from './CharacterCounter';
+export { PromptDialog } from './PromptDialog';
+export { TextField } from './TextField';
