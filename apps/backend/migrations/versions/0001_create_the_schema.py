@@ -110,12 +110,22 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("event_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("extraction_due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("extraction_failure_count", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_conversations_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_extraction_due_at"),
+        "conversations",
+        ["extraction_due_at"],
+        unique=False,
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_conversations_user_id_version"), "conversations", ["user_id", "version"], unique=False
@@ -131,6 +141,15 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_daily_usage_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "local_date", name=op.f("pk_daily_usage")),
+    )
+    op.create_table(
+        "deleted_facts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_deleted_facts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "fingerprint", name=op.f("pk_deleted_facts")),
     )
     op.create_table(
         "deletions",
@@ -170,11 +189,14 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reply_to_email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("forward_email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("to", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("cc", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("bcc", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("body_html", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("upload_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("excluded_attachment_ids", sa.ARRAY(sa.Text()), nullable=False),
         sa.Column("ai_assisted", sa.Boolean(), nullable=False),
         sa.Column(
             "status",
@@ -184,18 +206,50 @@ def upgrade() -> None:
                 "failed",
                 "unconfirmed",
                 "held",
+                "discarded",
                 name="draftstatus",
                 native_enum=False,
                 length=32,
             ),
             nullable=False,
         ),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "attachment_missing",
+                "mail_not_connected",
+                "mailbox_full",
+                "not_permitted",
+                "original_missing",
+                "provider_unavailable",
+                "recipient_rejected",
+                "rejected",
+                "too_large",
+                name="sendfailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("attempt", sa.Integer(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("submitted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("internet_message_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("provider_draft_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_drafts_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_drafts")),
+    )
+    op.create_index(
+        "ix_drafts_due", "drafts", ["due_at"], unique=False, postgresql_where=sa.text("due_at IS NOT NULL")
+    )
+    op.create_index(
+        op.f("ix_drafts_user_id_internet_message_id"),
+        "drafts",
+        ["user_id", "internet_message_id"],
+        unique=False,
     )
     op.create_index(op.f("ix_drafts_user_id_version"), "drafts", ["user_id", "version"], unique=False)
     op.create_table(
@@ -307,6 +361,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("fact", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("quotation", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("source_conversation_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -333,12 +388,28 @@ def upgrade() -> None:
             sa.Enum("sending", "sent", "failed", name="messagestatus", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("memory_ids_used", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("is_extraction_pending", sa.Boolean(), nullable=False),
+        sa.Column("reply_to_id", sa.Uuid(), nullable=True),
+        sa.Column("attempt", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_stopped", sa.Boolean(), nullable=False),
+        sa.Column("error_code", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("memory_ids_used", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("activities", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("citations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("proposals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_messages_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_lease_expires_at"),
+        "messages",
+        ["lease_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_messages_user_id_conversation_id_created_at"),
@@ -397,6 +468,19 @@ def upgrade() -> None:
         op.f("ix_thread_summaries_user_id_version"), "thread_summaries", ["user_id", "version"], unique=False
     )
     op.create_table(
+        "uploads",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content_type", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("size", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_uploads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_uploads")),
+    )
+    op.create_table(
         "user_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -406,10 +490,26 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_user_sessions")),
     )
+    op.create_table(
+        "upload_chunks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("upload_id", sa.Uuid(), nullable=False),
+        sa.Column("byte_offset", sa.Integer(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "upload_id"],
+            ["uploads.user_id", "uploads.id"],
+            name=op.f("fk_upload_chunks_user_id_upload_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "upload_id", "byte_offset", name=op.f("pk_upload_chunks")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("upload_chunks")
     op.drop_table("user_sessions")
+    op.drop_table("uploads")
     op.drop_index(op.f("ix_thread_summaries_user_id_version"), table_name="thread_summaries")
     op.drop_table("thread_summaries")
     op.drop_index(op.f("ix_sender_rules_user_id_version"), table_name="sender_rules")
@@ -418,6 +518,11 @@ def downgrade() -> None:
     op.drop_table("notes")
     op.drop_index(op.f("ix_messages_user_id_version"), table_name="messages")
     op.drop_index(op.f("ix_messages_user_id_conversation_id_created_at"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_lease_expires_at"),
+        table_name="messages",
+        postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
+    )
     op.drop_table("messages")
     op.drop_index(op.f("ix_memories_user_id_version"), table_name="memories")
     op.drop_table("memories")
@@ -432,11 +537,19 @@ def downgrade() -> None:
     op.drop_table("emails")
     op.drop_table("email_bodies")
     op.drop_index(op.f("ix_drafts_user_id_version"), table_name="drafts")
+    op.drop_index(op.f("ix_drafts_user_id_internet_message_id"), table_name="drafts")
+    op.drop_index("ix_drafts_due", table_name="drafts", postgresql_where=sa.text("due_at IS NOT NULL"))
     op.drop_table("drafts")
     op.drop_index(op.f("ix_deletions_deleted_at"), table_name="deletions")
     op.drop_table("deletions")
+    op.drop_table("deleted_facts")
     op.drop_table("daily_usage")
     op.drop_index(op.f("ix_conversations_user_id_version"), table_name="conversations")
+    op.drop_index(
+        op.f("ix_conversations_extraction_due_at"),
+        table_name="conversations",
+        postgresql_where=sa.text("extraction_due_at IS NOT NULL"),
+    )
     op.drop_table("conversations")
     op.drop_table("change_counters")
     op.drop_index(op.f("ix_calendar_events_user_id_version"), table_name="calendar_events")
