@@ -23,5 +23,6 @@ class MailConnection(UserOwnedRow, SyncedRow, table=True):
         default=MailConnectionStatus.NONE, sa_type=build_enum_type(MailConnectionStatus)
     )
     encrypted_refresh_token: bytes | None = None
+    encrypted_access_tokens: bytes | None = None
     connected_at: datetime | None = None
     last_sync_at: datetime | None = None

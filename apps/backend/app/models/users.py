@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, Index, SQLModel, text
 
 from app.clock import get_utc_now
 from app.models.base import FeedResource, SyncedRow, build_enum_type
@@ -29,11 +29,16 @@ class Organization(SQLModel, table=True):
 
 class User(SyncedRow, table=True):
     __tablename__ = "users"
+    # A removed user's row stays in its organization, while the account is free to join another.
+    __table_args__ = (
+        Index(None, "external_auth_id", unique=True, postgresql_where=text("status = 'active'")),
+    )
     resource = FeedResource.PROFILES
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     org_id: UUID = Field(foreign_key="organizations.id", ondelete="CASCADE", index=True)
-    external_auth_id: str = Field(unique=True)
+    # "{tid}:{oid}" from the ID token. An email address can be reassigned, so it identifies no one.
+    external_auth_id: str
     email: str
     display_name: str
     role: UserRole = Field(default=UserRole.MEMBER, sa_type=build_enum_type(UserRole))
