@@ -49,7 +49,13 @@ def upgrade() -> None:
             ["org_id"], ["organizations.id"], name=op.f("fk_users_org_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
-        sa.UniqueConstraint("external_auth_id", name=op.f("uq_users_external_auth_id")),
+    )
+    op.create_index(
+        op.f("ix_users_external_auth_id"),
+        "users",
+        ["external_auth_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(op.f("ix_users_org_id"), "users", ["org_id"], unique=False)
     op.create_table(
@@ -74,6 +80,22 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_activity_events_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "type", "id", name=op.f("pk_activity_events")),
+    )
+    op.create_table(
+        "authorization_flows",
+        sa.Column("state", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("redirect_url", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_challenge", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("request_secrets", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("provider_response", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_authorization_flows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("state", name=op.f("pk_authorization_flows")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_flows_code_hash")),
     )
     op.create_table(
         "calendar_events",
@@ -330,6 +352,63 @@ def upgrade() -> None:
     op.create_index(op.f("ix_emails_user_id_thread_id"), "emails", ["user_id", "thread_id"], unique=False)
     op.create_index(op.f("ix_emails_user_id_version"), "emails", ["user_id", "version"], unique=False)
     op.create_table(
+        "feedback",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("bug", "idea", "other", name="feedbacktype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_feedback_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_feedback")),
+    )
+    op.create_table(
+        "invites",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("org_id", sa.Uuid(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "role", sa.Enum("member", "admin", name="userrole", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "accepted", "revoked", "expired", name="invitestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("invited_by", sa.Uuid(), nullable=True),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "delivery_status",
+            sa.Enum("queued", "sent", "failed", name="deliverystatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("delivery_leased_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("external_invite_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invited_by"], ["users.id"], name=op.f("fk_invites_invited_by"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["org_id"], ["organizations.id"], name=op.f("fk_invites_org_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invites")),
+    )
+    op.create_index(
+        op.f("ix_invites_email_org_id"),
+        "invites",
+        ["email", "org_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(op.f("ix_invites_org_id"), "invites", ["org_id"], unique=False)
+    op.create_table(
         "mail_connections",
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -348,6 +427,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("encrypted_refresh_token", sa.LargeBinary(), nullable=True),
+        sa.Column("encrypted_access_tokens", sa.LargeBinary(), nullable=True),
         sa.Column("connected_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("last_sync_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.ForeignKeyConstraint(
@@ -527,6 +607,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_memories_user_id_version"), table_name="memories")
     op.drop_table("memories")
     op.drop_table("mail_connections")
+    op.drop_index(op.f("ix_invites_org_id"), table_name="invites")
+    op.drop_index(
+        op.f("ix_invites_email_org_id"), table_name="invites", postgresql_where=sa.text("status = 'pending'")
+    )
+    op.drop_table("invites")
+    op.drop_table("feedback")
     op.drop_index(op.f("ix_emails_user_id_version"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_thread_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_received_at_id"), table_name="emails")
@@ -554,8 +640,12 @@ def downgrade() -> None:
     op.drop_table("change_counters")
     op.drop_index(op.f("ix_calendar_events_user_id_version"), table_name="calendar_events")
     op.drop_table("calendar_events")
+    op.drop_table("authorization_flows")
     op.drop_table("activity_events")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
+    op.drop_index(
+        op.f("ix_users_external_auth_id"), table_name="users", postgresql_where=sa.text("status = 'active'")
+    )
     op.drop_table("users")
     op.drop_table("rate_limit_windows")
     op.drop_table("organizations")
