@@ -1,0 +1,22 @@
+import type { OutboxSummary } from '@/database/outbox';
+import {
+  useDiscardWriteMutation,
+  useGetOutboxSummaryQuery,
+  useRetryWriteMutation,
+} from '@/store/syncApi';
+
+const EMPTY_SUMMARY: OutboxSummary = { pendingCount: 0, rejectedWrites: [] };
+
+export function useOutbox() {
+  const { data: summary = EMPTY_SUMMARY } = useGetOutboxSummaryQuery();
+  const [retryWrite] = useRetryWriteMutation();
+  const [discardWrite] = useDiscardWriteMutation();
+
+  return {
+    ...summary,
+    /** Everything that signing out would erase. */
+    unsentCount: summary.pendingCount + summary.rejectedWrites.length,
+    retryWrite: (writeId: number) => void retryWrite(writeId),
+    discardWrite: (writeId: number) => void discardWrite(writeId),
+  };
+}
