@@ -94,5 +94,9 @@ export default defineConfig([
     files: ['apps/mobile/e2e/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off' },
   },
+  {
+    files: ['apps/mobile/dev/index.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   prettierConfig,
 ]);

@@ -119,7 +119,6 @@ export function createFakePlatform(overrides: Partial<PlatformServices> = {}): F
     DateTimePicker: FakeDateTimePicker,
     HtmlView: FakeHtmlView,
     RichTextEditor: FakeRichTextEditor,
-    SheetTextInput: TextInput,
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
       connectivityListeners.forEach((listener) => listener(isOnline));

@@ -35,7 +35,10 @@ async function downloadFile(file: LocalFile): Promise<void> {
 export const files: FileService = {
   pick: () =>
     new Promise((resolve) => {
-      const input = Object.assign(document.createElement('input'), { type: 'file', multiple: true });
+      const input = Object.assign(document.createElement('input'), {
+        type: 'file',
+        multiple: true,
+      });
       input.onchange = () => resolve(Array.from(input.files ?? [], toPickedFile));
       input.oncancel = () => resolve([]);
       input.click();

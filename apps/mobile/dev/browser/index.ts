@@ -1,6 +1,5 @@
-import { TextInput } from 'react-native';
-
-import { createNativePlatform } from '@/platform/native';
+import { authBrowser } from '@/platform/native/authBrowser';
+import { openUrl } from '@/platform/native/openUrl';
 import type { Connectivity, PlatformServices, SecureStore } from '@/platform/types';
 
 import { browserDatabaseFiles } from '../browserDatabaseFiles';
@@ -27,7 +26,7 @@ const connectivity: Connectivity = {
   },
 };
 
-/** The native services, with a stand-in for each one that cannot run in a browser. */
+/** A stand-in for each native service that cannot run in a browser. */
 export function createBrowserPlatform(apiUrl: string): PlatformServices {
   const tapListeners = new Set<(path: string) => void>();
   const device: SimulatedDevice = {
@@ -39,7 +38,8 @@ export function createBrowserPlatform(apiUrl: string): PlatformServices {
   window.cleardayDevice = device;
 
   return {
-    ...createNativePlatform(apiUrl),
+    apiUrl,
+    authBrowser,
     backgroundTask: {
       define(runTask) {
         device.runBackgroundTask = runTask;
@@ -71,9 +71,9 @@ export function createBrowserPlatform(apiUrl: string): PlatformServices {
       },
     },
     secureStore,
+    openUrl,
     DateTimePicker,
     HtmlView,
     RichTextEditor,
-    SheetTextInput: TextInput,
   };
 }

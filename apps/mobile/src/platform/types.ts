@@ -1,5 +1,4 @@
 import type { ComponentType, ReactNode, Ref } from 'react';
-import type { TextInputProps } from 'react-native';
 
 import type { DatabaseFiles } from './databaseConnection';
 
@@ -24,8 +23,6 @@ export interface PlatformServices {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   HtmlView: ComponentType<HtmlViewProps>;
   RichTextEditor: ComponentType<RichTextEditorProps>;
-  /** The text input to use inside a bottom sheet, which keeps the sheet above the keyboard. */
-  SheetTextInput: ComponentType<TextInputProps>;
 }
 
 export interface AuthBrowser {

@@ -6,6 +6,9 @@ export function toSafeFileName(name: string): string {
   const characters = Array.from(name, (character) =>
     character < ' ' || '/\\:*?"<>|%#'.includes(character) ? '_' : character,
   );
-  const safeName = characters.slice(-MAX_CHARACTER_COUNT).join('').replace(/^[.\s]+/, '');
+  const safeName = characters
+    .slice(-MAX_CHARACTER_COUNT)
+    .join('')
+    .replace(/^[.\s]+/, '');
   return safeName.trim() || 'attachment';
 }

@@ -1,4 +1,8 @@
-import { convertPlainTextToRichText, convertRichTextToPlainText, sanitizeRichText } from './richText';
+import {
+  convertPlainTextToRichText,
+  convertRichTextToPlainText,
+  sanitizeRichText,
+} from './richText';
 
 describe('sanitizeRichText', () => {
   it('keeps formatting and web links', () => {

@@ -1,4 +1,3 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Clipboard from '@react-native-clipboard/clipboard';
 
 import { expoDatabaseFiles } from '../expoDatabaseFiles';
@@ -33,6 +32,5 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     DateTimePicker,
     HtmlView,
     RichTextEditor,
-    SheetTextInput: BottomSheetTextInput,
   };
 }
