@@ -548,6 +548,16 @@ def upgrade() -> None:
         op.f("ix_thread_summaries_user_id_version"), "thread_summaries", ["user_id", "version"], unique=False
     )
     op.create_table(
+        "triage_leases",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("holder_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_triage_leases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_triage_leases")),
+    )
+    op.create_table(
         "uploads",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -590,6 +600,7 @@ def downgrade() -> None:
     op.drop_table("upload_chunks")
     op.drop_table("user_sessions")
     op.drop_table("uploads")
+    op.drop_table("triage_leases")
     op.drop_index(op.f("ix_thread_summaries_user_id_version"), table_name="thread_summaries")
     op.drop_table("thread_summaries")
     op.drop_index(op.f("ix_sender_rules_user_id_version"), table_name="sender_rules")
