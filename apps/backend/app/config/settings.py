@@ -38,7 +38,9 @@ class Settings(DatabaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     broker_url: SecretStr
     public_url: BaseUrl
-    app_redirect_urls: Annotated[list[str], NoDecode, BeforeValidator(_split_list)] = ["clearday://auth"]
+    app_redirect_urls: Annotated[list[str], NoDecode, BeforeValidator(_split_list)] = [
+        "clearday://auth/callback"
+    ]
 
     session_secret: SecretStr = Field(min_length=32)
     token_encryption_keys: Annotated[

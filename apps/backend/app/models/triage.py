@@ -1,4 +1,5 @@
 from datetime import datetime
+from uuid import UUID
 
 from sqlmodel import Field
 
@@ -30,3 +31,12 @@ class ThreadSummary(UserOwnedRow, SyncedRow, table=True):
     # The summary is current while the thread's newest message and message count are unchanged.
     last_email_id: str
     message_count: int
+
+
+class TriageLease(UserOwnedRow, table=True):
+    """Held by the one job that is classifying this user's mail."""
+
+    __tablename__ = "triage_leases"
+
+    holder_id: UUID
+    expires_at: datetime

@@ -1,0 +1,41 @@
+"""Lets one triage job run per user, which bounds model calls and keeps a thread from being sent twice."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import timedelta
+from uuid import UUID, uuid4
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import col, delete
+
+from app.clock import get_utc_now
+from app.context import AppContext
+from app.models.triage import TriageLease
+
+LEASE_DURATION = timedelta(minutes=2)
+
+
+@asynccontextmanager
+async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[bool]:
+    """Yield whether this job holds the lease. A killed job's lease expires."""
+    now = get_utc_now()
+    holder_id = uuid4()
+    lease = {"holder_id": holder_id, "expires_at": now + LEASE_DURATION}
+    async with context.database.write() as transaction:
+        acquired_id = await transaction.session.scalar(
+            insert(TriageLease)
+            .values(user_id=user_id, **lease)
+            .on_conflict_do_update(
+                index_elements=["user_id"], set_=lease, where=col(TriageLease.expires_at) < now
+            )
+            .returning(col(TriageLease.holder_id))
+        )
+    try:
+        yield acquired_id == holder_id
+    finally:
+        async with context.database.write() as transaction:
+            await transaction.session.exec(
+                delete(TriageLease).where(
+                    col(TriageLease.user_id) == user_id, col(TriageLease.holder_id) == holder_id
+                )
+            )
