@@ -1,0 +1,1 @@
+"""Development tooling. Nothing in `app` imports this package."""

@@ -1,0 +1,1 @@
+"""The control API, through which flows and benchmarks arrange what the fakes do."""

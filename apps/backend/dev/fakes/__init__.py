@@ -1,0 +1,1 @@
+"""Loopback stand-ins for Microsoft 365, the SMTP relay and the language model."""

@@ -1,0 +1,1 @@
+"""The fake Microsoft Entra ID: OpenID Connect, consent and tokens."""

@@ -1,0 +1,1 @@
+"""Mailbox storage and mail transport, shared by the fake Graph and SMTP servers."""

@@ -1,0 +1,65 @@
+import asyncio
+import socket
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+
+import uvicorn
+from fastapi import FastAPI
+
+LOOPBACK_ADDRESS = "127.0.0.1"
+LISTEN_BACKLOG = 2048
+SHUTDOWN_TIMEOUT_SECONDS = 2
+# Longer than httpx keeps an idle connection, so that the server never closes one that is being reused.
+KEEP_ALIVE_SECONDS = 75
+
+
+class EmbeddedServer(uvicorn.Server):
+    """A server that shares its process, and therefore leaves signals to its owner."""
+
+    def __init__(self, config: uvicorn.Config) -> None:
+        super().__init__(config)
+        self.ready = asyncio.Event()
+
+    @contextmanager
+    def capture_signals(self) -> Iterator[None]:
+        yield
+
+    async def startup(self, sockets: list[socket.socket] | None = None) -> None:
+        try:
+            await super().startup(sockets)
+        finally:
+            self.ready.set()
+
+
+def create_listener(port: int = 0, address: str = LOOPBACK_ADDRESS) -> socket.socket:
+    """With `port` 0 the operating system chooses a free port."""
+    listener = socket.create_server((address, port), backlog=LISTEN_BACKLOG)
+    # Accepted sockets inherit the option, which asyncio does not set for a listener made this way.
+    listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    return listener
+
+
+def get_listener_port(listener: socket.socket) -> int:
+    return int(listener.getsockname()[1])
+
+
+@asynccontextmanager
+async def serve_http(api: FastAPI, listener: socket.socket) -> AsyncIterator[None]:
+    """Serves `api` in the running event loop."""
+    config = uvicorn.Config(
+        api,
+        log_config=None,
+        access_log=False,
+        # The msal routing client reaches the fakes through the LAN address too.
+        forwarded_allow_ips="*",
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+    )
+    server = EmbeddedServer(config)
+    serve_task = asyncio.create_task(server.serve([listener]))
+    await server.ready.wait()
+    try:
+        yield
+    finally:
+        server.should_exit = True
+        await serve_task
