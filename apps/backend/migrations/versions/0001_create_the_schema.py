@@ -108,6 +108,9 @@ def upgrade() -> None:
         sa.Column("is_all_day", sa.Boolean(), nullable=False),
         sa.Column("is_private", sa.Boolean(), nullable=False),
         sa.Column("location", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("organizer", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("attendees", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("join_url", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_calendar_events_user_id"), ondelete="CASCADE"
         ),
@@ -275,16 +278,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_drafts_user_id_version"), "drafts", ["user_id", "version"], unique=False)
     op.create_table(
-        "email_bodies",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("html", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_email_bodies_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "email_id", name=op.f("pk_email_bodies")),
-    )
-    op.create_table(
         "emails",
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -297,16 +290,22 @@ def upgrade() -> None:
         ),
         sa.Column("internet_message_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("references", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("conversation_index", sa.LargeBinary(), nullable=False),
+        sa.Column("enumeration_id", sa.Uuid(), nullable=True),
         sa.Column("from_address", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("from_name", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("cc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("bcc", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("reply_to", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("preview", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("unique_body_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("attachments", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("has_unlisted_attachments", sa.Boolean(), nullable=False),
         sa.Column("is_read", sa.Boolean(), nullable=False),
+        sa.Column("is_read_pending", sa.Boolean(), nullable=False),
         sa.Column("handled", sa.Boolean(), nullable=False),
         sa.Column("snoozed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("follow_up_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
@@ -340,6 +339,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("triage = 'pending'"),
     )
     op.create_index(
+        "ix_emails_read_pending",
+        "emails",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("is_read_pending"),
+    )
+    op.create_index(
         "ix_emails_triage_retry",
         "emails",
         ["triage_retry_at"],
@@ -347,9 +353,21 @@ def upgrade() -> None:
         postgresql_where=sa.text("triage_retry_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_emails_user_id_internet_message_id"),
+        "emails",
+        ["user_id", "internet_message_id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_emails_user_id_received_at_id"), "emails", ["user_id", "received_at", "id"], unique=False
     )
     op.create_index(op.f("ix_emails_user_id_thread_id"), "emails", ["user_id", "thread_id"], unique=False)
+    op.create_index(
+        op.f("ix_emails_user_id_triage_handled_received_at_id"),
+        "emails",
+        ["user_id", "triage", "handled", "received_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_emails_user_id_version"), "emails", ["user_id", "version"], unique=False)
     op.create_table(
         "feedback",
@@ -366,6 +384,26 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_feedback_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_feedback")),
+    )
+    op.create_table(
+        "folder_cursors",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "folder",
+            sa.Enum("inbox", "sentitems", name="mailfolder", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("link", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("has_more", sa.Boolean(), nullable=False),
+        sa.Column("enumeration_id", sa.Uuid(), nullable=True),
+        sa.Column("enumerated_since", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("oldest_received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("deferred_delta_link", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_folder_cursors_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "folder", name=op.f("pk_folder_cursors")),
     )
     op.create_table(
         "invites",
@@ -435,6 +473,19 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_mail_connections")),
     )
+    op.create_table(
+        "mailbox_syncs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("lease_id", sa.Uuid(), nullable=True),
+        sa.Column("is_backfill_lease", sa.Boolean(), nullable=False),
+        sa.Column("locked_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("next_sync_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_mailbox_syncs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_mailbox_syncs")),
+    )
+    op.create_index(op.f("ix_mailbox_syncs_next_sync_at"), "mailbox_syncs", ["next_sync_at"], unique=False)
     op.create_table(
         "memories",
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -512,6 +563,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_notes_user_id_version"), "notes", ["user_id", "version"], unique=False)
     op.create_table(
+        "removed_emails",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "triage_override",
+            sa.Enum("needs_action", "fyi", "pending", name="triage", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("handled", sa.Boolean(), nullable=False),
+        sa.Column("snoozed_until", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("removed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_removed_emails_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "email_id", name=op.f("pk_removed_emails")),
+    )
+    op.create_index(op.f("ix_removed_emails_removed_at"), "removed_emails", ["removed_at"], unique=False)
+    op.create_table(
         "sender_rules",
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -581,6 +650,52 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_user_sessions")),
     )
     op.create_table(
+        "email_bodies",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("html", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "email_id"],
+            ["emails.user_id", "emails.id"],
+            name=op.f("fk_email_bodies_user_id_email_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_bodies_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "email_id", name=op.f("pk_email_bodies")),
+    )
+    op.create_table(
+        "email_search_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("email_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("received_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("vector", postgresql.TSVECTOR(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id", "email_id"],
+            ["emails.user_id", "emails.id"],
+            name=op.f("fk_email_search_entries_user_id_email_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_email_search_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "email_id", name=op.f("pk_email_search_entries")),
+    )
+    op.create_index(
+        op.f("ix_email_search_entries_user_id_received_at_email_id"),
+        "email_search_entries",
+        ["user_id", "received_at", "email_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_email_search_entries_vector"),
+        "email_search_entries",
+        ["vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "upload_chunks",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("upload_id", sa.Uuid(), nullable=False),
@@ -598,6 +713,14 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("upload_chunks")
+    op.drop_index(
+        op.f("ix_email_search_entries_vector"), table_name="email_search_entries", postgresql_using="gin"
+    )
+    op.drop_index(
+        op.f("ix_email_search_entries_user_id_received_at_email_id"), table_name="email_search_entries"
+    )
+    op.drop_table("email_search_entries")
+    op.drop_table("email_bodies")
     op.drop_table("user_sessions")
     op.drop_table("uploads")
     op.drop_table("triage_leases")
@@ -605,6 +728,8 @@ def downgrade() -> None:
     op.drop_table("thread_summaries")
     op.drop_index(op.f("ix_sender_rules_user_id_version"), table_name="sender_rules")
     op.drop_table("sender_rules")
+    op.drop_index(op.f("ix_removed_emails_removed_at"), table_name="removed_emails")
+    op.drop_table("removed_emails")
     op.drop_index(op.f("ix_notes_user_id_version"), table_name="notes")
     op.drop_table("notes")
     op.drop_index(op.f("ix_messages_user_id_version"), table_name="messages")
@@ -617,22 +742,27 @@ def downgrade() -> None:
     op.drop_table("messages")
     op.drop_index(op.f("ix_memories_user_id_version"), table_name="memories")
     op.drop_table("memories")
+    op.drop_index(op.f("ix_mailbox_syncs_next_sync_at"), table_name="mailbox_syncs")
+    op.drop_table("mailbox_syncs")
     op.drop_table("mail_connections")
     op.drop_index(op.f("ix_invites_org_id"), table_name="invites")
     op.drop_index(
         op.f("ix_invites_email_org_id"), table_name="invites", postgresql_where=sa.text("status = 'pending'")
     )
     op.drop_table("invites")
+    op.drop_table("folder_cursors")
     op.drop_table("feedback")
     op.drop_index(op.f("ix_emails_user_id_version"), table_name="emails")
+    op.drop_index(op.f("ix_emails_user_id_triage_handled_received_at_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_thread_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_received_at_id"), table_name="emails")
+    op.drop_index(op.f("ix_emails_user_id_internet_message_id"), table_name="emails")
     op.drop_index(
         "ix_emails_triage_retry", table_name="emails", postgresql_where=sa.text("triage_retry_at IS NOT NULL")
     )
+    op.drop_index("ix_emails_read_pending", table_name="emails", postgresql_where=sa.text("is_read_pending"))
     op.drop_index("ix_emails_pending", table_name="emails", postgresql_where=sa.text("triage = 'pending'"))
     op.drop_table("emails")
-    op.drop_table("email_bodies")
     op.drop_index(op.f("ix_drafts_user_id_version"), table_name="drafts")
     op.drop_index(op.f("ix_drafts_user_id_internet_message_id"), table_name="drafts")
     op.drop_index("ix_drafts_due", table_name="drafts", postgresql_where=sa.text("due_at IS NOT NULL"))
