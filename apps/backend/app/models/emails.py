@@ -2,11 +2,12 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Index, Text, Uuid, text
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import ARRAY, ForeignKeyConstraint, Index, Text, Uuid, text
+from sqlalchemy.dialects.postgresql import JSONB, TSVECTOR
 from sqlmodel import Field
 from typing_extensions import TypedDict
 
+from app.clock import get_utc_now
 from app.models.base import FeedResource, SyncedRow, UserOwnedRow, build_enum_type, build_feed_index
 
 
@@ -32,12 +33,22 @@ class Recipient(TypedDict):
     address: str
 
 
+class EmailAttachment(TypedDict):
+    id: str
+    name: str
+    content_type: str
+    size: int
+
+
 class EmailItem(UserOwnedRow, SyncedRow, table=True):
     __tablename__ = "emails"
     __table_args__ = (
         build_feed_index(),
         Index(None, "user_id", "thread_id"),
+        Index(None, "user_id", "internet_message_id"),
         Index(None, "user_id", "received_at", "id"),
+        Index(None, "user_id", "triage", "handled", "received_at", "id"),
+        Index("ix_emails_read_pending", "user_id", postgresql_where=text("is_read_pending")),
         Index("ix_emails_pending", "user_id", "received_at", postgresql_where=text("triage = 'pending'")),
         Index(
             "ix_emails_triage_retry", "triage_retry_at", postgresql_where=text("triage_retry_at IS NOT NULL")
@@ -50,18 +61,28 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
     folder: MailFolder = Field(sa_type=build_enum_type(MailFolder))
     internet_message_id: str | None = None
     references: list[str] = Field(default_factory=list, sa_type=ARRAY(Text))
+    # Outlook's position in the thread: a reply's index starts with the index of its parent.
+    conversation_index: bytes = b""
+    # The last full enumeration of the folder that listed this message.
+    enumeration_id: UUID | None = None
 
     from_address: str
     from_name: str
     to: list[Recipient] = Field(default_factory=list, sa_type=JSONB)
     cc: list[Recipient] = Field(default_factory=list, sa_type=JSONB)
+    bcc: list[Recipient] = Field(default_factory=list, sa_type=JSONB)
     reply_to: list[Recipient] = Field(default_factory=list, sa_type=JSONB)
     subject: str
     preview: str
     unique_body_text: str
     received_at: datetime
+    attachments: list[EmailAttachment] = Field(default_factory=list, sa_type=JSONB)
+    # Graph did not list the attachments during sync, so they are listed when the message is opened.
+    has_unlisted_attachments: bool = False
 
     is_read: bool = False
+    # is_read was changed here and has not reached Graph, so sync must not overwrite it.
+    is_read_pending: bool = False
     handled: bool = False
     snoozed_until: datetime | None = None
     follow_up_at: datetime | None = None
@@ -79,13 +100,45 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
     triage_failure_count: int = 0
 
 
+def build_email_foreign_key() -> ForeignKeyConstraint:
+    return ForeignKeyConstraint(["user_id", "email_id"], ["emails.user_id", "emails.id"], ondelete="CASCADE")
+
+
 class EmailBody(UserOwnedRow, table=True):
     """Unsanitized HTML, kept apart so that list and feed queries never load it."""
 
     __tablename__ = "email_bodies"
+    __table_args__ = (build_email_foreign_key(),)
 
     email_id: str = Field(primary_key=True)
     html: str
+
+
+class EmailSearchEntry(UserOwnedRow, table=True):
+    """Kept apart so that triage and read changes do not rewrite the full-text index."""
+
+    __tablename__ = "email_search_entries"
+    __table_args__ = (
+        build_email_foreign_key(),
+        Index(None, "user_id", "received_at", "email_id"),
+        Index(None, "vector", postgresql_using="gin"),
+    )
+
+    email_id: str = Field(primary_key=True)
+    received_at: datetime
+    vector: str = Field(sa_type=TSVECTOR)
+
+
+class RemovedEmail(UserOwnedRow, table=True):
+    """The user's decisions about a message that left the Inbox, for when it is moved back. No content."""
+
+    __tablename__ = "removed_emails"
+
+    email_id: str = Field(primary_key=True)
+    triage_override: Triage | None = Field(default=None, sa_type=build_enum_type(Triage))
+    handled: bool
+    snoozed_until: datetime | None
+    removed_at: datetime = Field(default_factory=get_utc_now, index=True)
 
 
 TRIAGE_HEADER_NAMES = frozenset(

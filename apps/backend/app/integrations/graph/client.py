@@ -10,6 +10,7 @@ import stamina
 from pydantic import BaseModel
 
 from app.integrations.graph.errors import (
+    ForeignLinkError,
     GraphConnectionError,
     GraphThrottledError,
     GraphUnavailableError,
@@ -106,8 +107,7 @@ class GraphClient:
             return httpx.URL(self._base_url + path)
         link, base_url = httpx.URL(path), httpx.URL(self._base_url)
         if (link.scheme, link.netloc) != (base_url.scheme, base_url.netloc):
-            # Following the link would hand the access token to another server.
-            raise GraphUnavailableError(f"Graph returned a link to another origin: host={link.host!r}")
+            raise ForeignLinkError(f"The link is not on Graph's origin: host={link.host!r}")
         return link
 
 

@@ -16,6 +16,10 @@ class GraphUnavailableError(GraphError):
     """A timeout, a 5xx or an unreadable response: Graph may have executed the request."""
 
 
+class ForeignLinkError(GraphError):
+    """A link names another origin than Graph's; following it would leak the access token."""
+
+
 class GraphRejectedError(GraphError):
     """Graph answered 4xx and did not execute the request."""
 

@@ -1,6 +1,5 @@
 """The parts of Graph's JSON resources that Clearday reads."""
 
-import re
 from datetime import UTC, datetime
 from typing import Annotated, Generic, TypeVar
 
@@ -19,14 +18,13 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 from pydantic_core import PydanticUseDefault
 
-# PostgreSQL stores neither NUL nor a lone surrogate.
-UNSTORABLE_CHARACTERS = re.compile("[\x00\ud800-\udfff]")
+from app.text import clean_text
 
 Item = TypeVar("Item")
 
 
 def _remove_unstorable_characters(value: object) -> object:
-    return UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+    return clean_text(value) if isinstance(value, str) else value
 
 
 Text = Annotated[str, BeforeValidator(_remove_unstorable_characters)]
@@ -96,11 +94,6 @@ class GraphMessage(GraphResource):
     body: ItemBody = ItemBody()
     has_attachments: bool = False
     internet_message_headers: list[MessageHeader] = []
-
-    @property
-    def is_meeting_response(self) -> bool:
-        # Delta rejects or ignores `meetingMessageType` in $select, but always returns the subtype.
-        return self.odata_type == "#microsoft.graph.eventMessageResponse"
 
 
 class GraphAttachment(GraphResource):

@@ -1,0 +1,77 @@
+"""Downloads one folder's pages, and stores each page while the next one downloads."""
+
+import asyncio
+from collections.abc import AsyncGenerator
+from contextlib import aclosing
+
+import httpx
+
+from app.integrations.graph.client import GraphClient
+from app.integrations.graph.errors import (
+    DeltaCursorExpiredError,
+    ForeignLinkError,
+    GraphError,
+    GraphNotFoundError,
+    GraphRejectedError,
+)
+from app.integrations.graph.messages import PAGE_SIZE, MessagePage, fetch_message_page
+from app.models.emails import MailFolder
+from app.models.mail_sync import FolderCursor
+from app.services.mail.folder_cursors import advance_cursor, start_enumeration
+from app.services.mail.page_storage import store_page
+from app.services.mail.sync_lease import SyncLease
+
+# One run stops here and leaves the rest to a backfill job, so that mailboxes take turns on a worker.
+MAX_PAGES_PER_RUN = 20
+
+
+async def sync_folder(lease: SyncLease, graph: GraphClient, folder: MailFolder, *, is_backfill: bool) -> bool:
+    """Return whether pages remain. Outside a backfill, an enumeration stops after its first full page."""
+    async with lease.context.database.read() as session:
+        cursor = await session.get(FolderCursor, (lease.user_id, folder))
+    if cursor is not None:
+        if is_backfill and not cursor.has_more:
+            return False
+        try:
+            return await _store_pages(lease, graph, cursor, is_backfill=is_backfill)
+        except GraphError as error:
+            if not _is_cursor_unusable(error):
+                raise
+    return await _store_pages(lease, graph, start_enumeration(lease.user_id, folder), is_backfill=is_backfill)
+
+
+def _is_cursor_unusable(error: GraphError) -> bool:
+    is_malformed = isinstance(error, GraphRejectedError) and error.status_code == httpx.codes.BAD_REQUEST
+    return is_malformed or isinstance(error, DeltaCursorExpiredError | GraphNotFoundError | ForeignLinkError)
+
+
+async def _store_pages(
+    lease: SyncLease, graph: GraphClient, cursor: FolderCursor, *, is_backfill: bool
+) -> bool:
+    async with aclosing(_download_pages(graph, cursor, is_backfill=is_backfill)) as pages:
+        async for page, next_cursor in pages:
+            await store_page(lease, graph, page.value, next_cursor)
+    return next_cursor.has_more
+
+
+async def _download_pages(
+    graph: GraphClient, cursor: FolderCursor, *, is_backfill: bool
+) -> AsyncGenerator[tuple[MessagePage, FolderCursor], None]:
+    """Yield each page with the cursor that follows it, after starting the next download."""
+    page_count = entry_count = 0
+    download = asyncio.create_task(fetch_message_page(graph, cursor.link))
+    try:
+        while True:
+            page = await download
+            cursor = advance_cursor(cursor, page)
+            page_count += 1
+            entry_count += len(page.value)
+            has_first_page = cursor.enumeration_id is not None and entry_count >= PAGE_SIZE
+            if not cursor.has_more or page_count == MAX_PAGES_PER_RUN or (has_first_page and not is_backfill):
+                yield page, cursor
+                return
+            download = asyncio.create_task(fetch_message_page(graph, cursor.link))
+            yield page, cursor
+    finally:
+        download.cancel()
+        await asyncio.gather(download, return_exceptions=True)
