@@ -28,8 +28,13 @@ def normalize_text(text: str) -> str:
     return " ".join(PUNCTUATION_PATTERN.sub(" ", _fold_characters(text)).split())
 
 
+def split_words(text: str) -> list[str]:
+    """Return the words of `text` without case, diacritics or punctuation."""
+    return WORD_PATTERN.findall(_fold_characters(text))
+
+
 def extract_keywords(text: str) -> list[str]:
-    return [word for word in WORD_PATTERN.findall(_fold_characters(text)) if word not in STOP_WORDS]
+    return [word for word in split_words(text) if word not in STOP_WORDS]
 
 
 def extract_stems(text: str) -> list[str]:
