@@ -14,7 +14,9 @@ class AiDraftCreate(RequestModel):
         default=None, description="A message that the user sent yields a follow-up."
     )
     forward_email_id: ProviderId | None = None
-    recipient_names: list[Annotated[str, StringConstraints(max_length=500)]] = Field(default=[], max_length=20)
+    recipient_names: list[Annotated[str, StringConstraints(max_length=500)]] = Field(
+        default=[], max_length=20
+    )
     subject: Subject = ""
     body_html: str = Field(default="", max_length=MAX_BODY_LENGTH, description="The draft to revise.")
     tone: Literal["shorter", "warmer", "more_formal"] | None = None
