@@ -22,7 +22,7 @@ CALLBACK_PATH = "/auth/microsoft/callback"
 SIGN_IN_SCOPE = "openid profile email"
 REQUEST_TIMEOUT_SECONDS = 15
 METADATA_LIFETIME = timedelta(days=1)
-MIN_METADATA_REFETCH_INTERVAL = timedelta(minutes=5)
+KEY_REFETCH_INTERVAL = timedelta(minutes=5)
 
 
 @dataclass(frozen=True)
@@ -55,9 +55,10 @@ class EntraClient:
         self._http_client = http_client
         self._redirect_uri = f"{settings.public_url}{CALLBACK_PATH}"
         self._metadata: ProviderMetadata | None = None
+        self._next_key_refetch_at = get_utc_now()
 
     async def create_authorization_request(self, state: str, login_hint: str | None) -> AuthorizationRequest:
-        metadata = await self._get_metadata(max_age=METADATA_LIFETIME)
+        metadata = await self._get_metadata()
         nonce = generate_token(32)
         code_verifier = generate_token(64)
         url = prepare_grant_uri(
@@ -81,7 +82,7 @@ class EntraClient:
         self, secrets: Mapping[str, Any], response: Mapping[str, str]
     ) -> EntraIdentity:
         raise_for_entra_error(response)
-        metadata = await self._get_metadata(max_age=METADATA_LIFETIME)
+        metadata = await self._get_metadata()
         tokens = await self._request_tokens(
             metadata.discovery.token_endpoint,
             "authorization_code",
@@ -91,9 +92,11 @@ class EntraClient:
             scope=SIGN_IN_SCOPE,
         )
         id_token = str(tokens.get("id_token"))
-        if get_key_id(id_token) not in {key.kid for key in metadata.key_set}:
+        is_key_known = get_key_id(id_token) in {key.kid for key in metadata.key_set}
+        if not is_key_known and get_utc_now() >= self._next_key_refetch_at:
             # Entra ID rotates its signing keys without notice.
-            metadata = await self._get_metadata(max_age=MIN_METADATA_REFETCH_INTERVAL)
+            metadata = self._metadata = await self._fetch_metadata()
+            self._next_key_refetch_at = get_utc_now() + KEY_REFETCH_INTERVAL
         return validate_id_token(
             id_token,
             key_set=metadata.key_set,
@@ -110,8 +113,8 @@ class EntraClient:
             scope="https://graph.microsoft.com/.default",
         )
 
-    async def _get_metadata(self, *, max_age: timedelta) -> ProviderMetadata:
-        if self._metadata is None or get_utc_now() - self._metadata.fetched_at >= max_age:
+    async def _get_metadata(self) -> ProviderMetadata:
+        if self._metadata is None or get_utc_now() - self._metadata.fetched_at >= METADATA_LIFETIME:
             self._metadata = await self._fetch_metadata()
         return self._metadata
 

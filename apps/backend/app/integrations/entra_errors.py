@@ -9,11 +9,12 @@ from app.errors import AppError
 
 logger = structlog.get_logger()
 
-AADSTS_CODE_PATTERN = re.compile(r"AADSTS(\d+)")
+AADSTS_CODE_PATTERN = re.compile(r"AADSTS(\d{1,10})")
 
 
 class EntraError(AppError):
     status_code = 400
+    aadsts_code: int | None = None
 
 
 class ConsentDeniedError(EntraError):
@@ -82,21 +83,22 @@ def raise_for_entra_error(response: Mapping[str, object]) -> None:
         return
     oauth_error = str(response["error"])
     # Redirect errors have no error_codes field, and token errors repeat it in the description.
-    aadsts_codes = [int(code) for code in AADSTS_CODE_PATTERN.findall(str(response.get("error_description")))]
+    code_match = AADSTS_CODE_PATTERN.search(str(response.get("error_description")))
+    aadsts_code = int(code_match[1]) if code_match else None
     logger.warning(
         "entra_error",
         oauth_error=oauth_error,
-        aadsts_codes=aadsts_codes,
+        aadsts_code=aadsts_code,
         correlation_id=response.get("correlation_id"),
     )
-    error = _get_error_class(oauth_error, aadsts_codes)()
-    error.add_note(" ".join([oauth_error, *(f"AADSTS{code}" for code in aadsts_codes)]))
+    error = _get_error_class(oauth_error, aadsts_code)()
+    error.aadsts_code = aadsts_code
     raise error
 
 
-def _get_error_class(oauth_error: str, aadsts_codes: list[int]) -> type[EntraError]:
+def _get_error_class(oauth_error: str, aadsts_code: int | None) -> type[EntraError]:
     for error_class, known_codes in AADSTS_CODES_BY_ERROR_CLASS.items():
-        if known_codes.intersection(aadsts_codes):
+        if aadsts_code in known_codes:
             return error_class
     # An unknown error counts as transient, so that it never discards a user's refresh token.
     return ERROR_CLASSES_BY_OAUTH_ERROR.get(oauth_error, EntraUnavailableError)

@@ -1,6 +1,7 @@
 """The operator's SMTP relay, which carries invite emails."""
 
 from email.message import EmailMessage
+from email.utils import parseaddr
 
 import aiosmtplib
 
@@ -16,10 +17,10 @@ async def send_through_relay(settings: Settings, message: EmailMessage) -> None:
         await client.send_message(message)
 
 
-async def verify_relay_login(settings: Settings) -> None:
-    """Connect, negotiate TLS and authenticate without sending. Raises one of `RELAY_ERRORS`."""
+async def verify_relay(settings: Settings) -> None:
+    """Connect, authenticate and offer the sender, without sending. Raises one of `RELAY_ERRORS`."""
     async with _create_client(settings) as client:
-        await client.noop()
+        await client.mail(parseaddr(settings.smtp_sender)[1])
 
 
 def _create_client(settings: Settings) -> aiosmtplib.SMTP:

@@ -11,7 +11,7 @@ from app.schemas.base import RequestModel, ResponseModel
 
 
 def normalize_email(text: str) -> str:
-    """Return the lowercase address in `text`, which can be pasted as `Name <address>;`, or raise ValueError."""
+    """Return the lowercase address in `text`, such as `Name <address>;`, or raise ValueError."""
     address = text.strip().rstrip(",;").removeprefix("mailto:")
     return validate_email(address, check_deliverability=False, allow_display_name=True).normalized.lower()
 

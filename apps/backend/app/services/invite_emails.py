@@ -77,10 +77,11 @@ def _build_deliverable_condition() -> ColumnElement[bool]:
 def _build_message(
     sender: str, invite: Invite, organization: Organization, inviter: User | None
 ) -> EmailMessage:
-    invitation = f"{inviter.display_name} invited you" if inviter else "You have been invited"
+    opening = f"{inviter.display_name} invited you" if inviter else "You have been invited"
+    role = ROLE_PHRASES[invite.role]
     values = {
         "title": f"Join {organization.name} on Clearday",
-        "introduction": f"{invitation} to join {organization.name} on Clearday as {ROLE_PHRASES[invite.role]}.",
+        "introduction": f"{opening} to join {organization.name} on Clearday as {role}.",
         "email": invite.email,
         "expiry_date": f"{invite.expires_at.day} {invite.expires_at:%B %Y}",
     }

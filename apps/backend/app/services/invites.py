@@ -98,7 +98,7 @@ async def revoke_invite(context: AppContext, admin: User, invite_id: UUID) -> No
 async def issue_invite(
     transaction: Transaction, org_id: UUID, email: str, role: UserRole, *, invited_by: UUID | None
 ) -> Invite:
-    """Create the invite for `email` or renew its pending one, and queue the email. Needs the organization lock."""
+    """Create or renew the invite for `email` and queue its delivery. Needs the organization lock."""
     member_id = await transaction.session.scalar(
         select(User.id).where(User.org_id == org_id, User.email == email, User.status == UserStatus.ACTIVE)
     )

@@ -1,4 +1,4 @@
-"""Encryption of mail tokens at rest. The first of TOKEN_ENCRYPTION_KEYS encrypts, and any of them decrypts."""
+"""Mail tokens at rest: the first of TOKEN_ENCRYPTION_KEYS encrypts, and any of them decrypts."""
 
 from dataclasses import dataclass
 
