@@ -40,8 +40,8 @@ class DraftSend(RequestModel):
     id: UUID
     attempt: int = Field(default=1, ge=1, le=1_000_000)
     to: RecipientAddresses
-    cc: RecipientAddresses = []
-    bcc: RecipientAddresses = []
+    cc: RecipientAddresses = Field(default_factory=list)
+    bcc: RecipientAddresses = Field(default_factory=list)
     subject: Subject
     body_html: str = Field(max_length=MAX_BODY_LENGTH)
     reply_to_email_id: ProviderId | None = None

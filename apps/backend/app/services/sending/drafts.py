@@ -9,7 +9,7 @@ from app.context import AppContext
 from app.errors import AppError, NotFoundError
 from app.models.drafts import Draft, DraftStatus
 from app.schemas.drafts import DraftSend
-from app.services.mail.sync import sync_mailbox_now
+from app.services.mail.manual_sync import sync_mailbox_now
 from app.services.mail_content import sanitize_rich_text
 from app.services.rate_limits import RateLimit, enforce_rate_limit
 from app.services.sending.delivery import deliver_draft
