@@ -550,6 +550,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_messages_user_id_version"), "messages", ["user_id", "version"], unique=False)
     op.create_table(
+        "note_save_receipts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("fingerprint", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("note_id", sa.Uuid(), nullable=False),
+        sa.Column("saved_version", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_note_save_receipts_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "fingerprint", name=op.f("pk_note_save_receipts")),
+    )
+    op.create_index(
+        op.f("ix_note_save_receipts_created_at"), "note_save_receipts", ["created_at"], unique=False
+    )
+    op.create_table(
         "notes",
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -557,9 +572,19 @@ def upgrade() -> None:
         sa.Column("conversation_id", sa.Uuid(), nullable=True),
         sa.Column("title", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("body_html", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("body_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("search_vector", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("is_conflict_copy", sa.Boolean(), nullable=False),
+        sa.Column("content_version", sa.BigInteger(), nullable=False),
         sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_notes_user_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_notes")),
+    )
+    op.create_index(
+        op.f("ix_notes_search_vector"), "notes", ["search_vector"], unique=False, postgresql_using="gin"
+    )
+    op.create_index(
+        op.f("ix_notes_user_id_updated_at_id"), "notes", ["user_id", "updated_at", "id"], unique=False
     )
     op.create_index(op.f("ix_notes_user_id_version"), "notes", ["user_id", "version"], unique=False)
     op.create_table(
@@ -731,7 +756,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_removed_emails_removed_at"), table_name="removed_emails")
     op.drop_table("removed_emails")
     op.drop_index(op.f("ix_notes_user_id_version"), table_name="notes")
+    op.drop_index(op.f("ix_notes_user_id_updated_at_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_search_vector"), table_name="notes", postgresql_using="gin")
     op.drop_table("notes")
+    op.drop_index(op.f("ix_note_save_receipts_created_at"), table_name="note_save_receipts")
+    op.drop_table("note_save_receipts")
     op.drop_index(op.f("ix_messages_user_id_version"), table_name="messages")
     op.drop_index(op.f("ix_messages_user_id_conversation_id_created_at"), table_name="messages")
     op.drop_index(
