@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
+from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
 from app.context import AppContext, close_context
 from app.routes import (
@@ -26,6 +27,7 @@ from app.routes import (
     team,
     triage,
 )
+from app.routes.body_limit import BodyLimitErrorMiddleware
 from app.routes.error_handlers import register_error_handlers
 from app.routes.request_logging import RequestLoggingMiddleware
 from app.schemas.base import ErrorResponse
@@ -72,12 +74,13 @@ def create_routed_api() -> FastAPI:
         title="Clearday API",
         version="1.0.0",
         lifespan=lifespan,
-        max_body_size=MAX_REQUEST_BYTES,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,
     )
     register_error_handlers(api)
+    api.add_middleware(RequestBodyLimitMiddleware, max_body_size=MAX_REQUEST_BYTES)
+    api.add_middleware(BodyLimitErrorMiddleware)
     api.add_middleware(RequestLoggingMiddleware)
     for module in ROUTE_MODULES:
         api.include_router(module.router)

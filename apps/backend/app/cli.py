@@ -6,13 +6,11 @@ from pathlib import Path
 import typer
 
 from app.api import create_routed_api
+from app.commands import configuration, feedback, organizations, token_keys, triage_evaluation
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
-
-
-@cli.callback()
-def describe_commands() -> None:
-    """Clearday's operator commands."""
+for module in (organizations, configuration, feedback, token_keys, triage_evaluation):
+    cli.add_typer(module.commands)
 
 
 @cli.command()

@@ -46,7 +46,9 @@ class Settings(DatabaseSettings):
     token_encryption_keys: Annotated[
         list[FernetKey], NoDecode, BeforeValidator(_split_list), Field(min_length=1)
     ]
-    metrics_token: SecretStr | None = None
+
+    metrics_host: str = "127.0.0.1"
+    metrics_port: int | None = None
 
     microsoft_client_id: str
     microsoft_client_secret: SecretStr

@@ -1,18 +1,25 @@
 """Carries jobs over Celery."""
 
 import asyncio
+import time
 from collections.abc import Callable
 from functools import cache
 
 import structlog
-from celery import Celery
+from celery import Celery, signals
 from kombu.exceptions import OperationalError
 
 from app.context import AppContext
 from app.jobs import JobArgument, JobFunction, JobQueue, JobQueueName, JobRequest
+from app.monitoring.backlog import ENQUEUE_TIME_HEADER
 from app.tasks.registry import JOB_DEFINITIONS
 
 logger = structlog.get_logger()
+
+
+@signals.before_task_publish.connect
+def record_enqueue_time(headers: dict[str, object], **_signal_arguments: object) -> None:
+    headers[ENQUEUE_TIME_HEADER] = time.time()
 
 
 class CeleryJobQueue:
@@ -38,7 +45,6 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
         task_default_queue=JobQueueName.DEFAULT.value,
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
-        worker_hijack_root_logger=False,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
     )
