@@ -37,18 +37,24 @@ CREATE TABLE `drafts` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `email_bodies` (
+	`id` text PRIMARY KEY NOT NULL,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `emails` (
 	`id` text PRIMARY KEY NOT NULL,
 	`thread_id` text NOT NULL,
 	`received_at` integer NOT NULL,
+	`search_text` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `emails_by_thread` ON `emails` (`thread_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `emails_for_search` ON `emails` (`received_at`,`search_text`);--> statement-breakpoint
 CREATE TABLE `events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`starts_at` integer NOT NULL,
-	`ends_at` integer NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
@@ -62,6 +68,24 @@ CREATE TABLE `thread_summaries` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `threads` (
+	`id` text PRIMARY KEY NOT NULL,
+	`triage` text,
+	`pending_message_count` integer NOT NULL,
+	`latest_at` integer NOT NULL,
+	`arrived_at` integer NOT NULL,
+	`snoozed_until` integer NOT NULL,
+	`sent_at` integer,
+	`follow_up_at` integer,
+	`record` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `threads_by_triage` ON `threads` (`triage`,`arrived_at`,`snoozed_until`);--> statement-breakpoint
+CREATE INDEX `threads_by_latest` ON `threads` (`latest_at`);--> statement-breakpoint
+CREATE INDEX `threads_by_sent` ON `threads` (`sent_at`);--> statement-breakpoint
+CREATE INDEX `threads_by_snooze` ON `threads` (`snoozed_until`);--> statement-breakpoint
+CREATE INDEX `threads_by_follow_up` ON `threads` (`follow_up_at`);--> statement-breakpoint
+CREATE INDEX `threads_pending` ON `threads` (`pending_message_count`) WHERE pending_message_count > 0;--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`conversation_id` text,
