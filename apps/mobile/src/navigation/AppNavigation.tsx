@@ -3,6 +3,8 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 
+import { AppLockGate } from '@/components/account/AppLockGate';
+import { ToastHost } from '@/components/common';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { usePlatform } from '@/platform/PlatformContext';
@@ -28,10 +30,13 @@ export function AppNavigation() {
   if (isRestoring) return null;
 
   return (
-    <NavigationContainer linking={linking} theme={theme} onReady={hideSplashScreen}>
-      <BottomSheetModalProvider>
-        <RootNavigator />
-      </BottomSheetModalProvider>
-    </NavigationContainer>
+    <AppLockGate>
+      <NavigationContainer linking={linking} theme={theme} onReady={hideSplashScreen}>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+      <ToastHost />
+    </AppLockGate>
   );
 }

@@ -2,6 +2,7 @@ import type { StackNavigationOptions } from '@react-navigation/stack';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppSelector } from '@/hooks/useAppStore';
+import { SignInScreen } from '@/screens/account/SignInScreen';
 
 import { renderAccountScreens } from './accountScreens';
 import { renderAssistantScreens } from './assistantScreens';
@@ -22,6 +23,8 @@ export function RootNavigator() {
 
   return (
     <Stack.Navigator
+      // A navigator reads `initialRouteName` only when it mounts.
+      key={status}
       initialRouteName={isFirstSignIn ? 'MailConnect' : undefined}
       screenOptions={screenOptions}
     >
@@ -35,7 +38,7 @@ export function RootNavigator() {
           {renderNotesScreens()}
         </>
       ) : (
-        <Stack.Screen name="SignIn" component={TabNavigator} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
       )}
     </Stack.Navigator>
   );

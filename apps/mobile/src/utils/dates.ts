@@ -32,10 +32,15 @@ export function formatClockTime(input: DateInput): string {
   return format(parseDate(input), 'H:mm');
 }
 
+/** "4 Jan" */
+export function formatDayAndMonth(input: DateInput): string {
+  return format(parseDate(input), 'd MMM');
+}
+
 /** "4 Jan", or "4 Jan 2026" in another year. */
 export function formatShortDate(input: DateInput, now = new Date()): string {
   const date = parseDate(input);
-  return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
+  return isSameYear(date, now) ? formatDayAndMonth(date) : format(date, 'd MMM yyyy');
 }
 
 /** "Fri 8 Jan, 9:32" */

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { radii, shadows, spacing } from '@/constants/layout';
+import { IsAppCoveredContext } from '@/hooks/useAppLock';
 import { useTheme } from '@/hooks/useTheme';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -33,7 +34,8 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { colors } = useTheme();
-  if (!isVisible) return null;
+  const isAppCovered = use(IsAppCoveredContext);
+  if (!isVisible || isAppCovered) return null;
 
   return (
     <Modal

@@ -1,12 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { spacing } from '@/constants/layout';
+import { SHORT_WINDOW_HEIGHT, spacing } from '@/constants/layout';
 import { Button, type ButtonAction } from './Button';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrationPaths';
 import { Text } from './Text';
 
-const SHORT_WINDOW_HEIGHT = 640;
 const SHORT_WINDOW_ILLUSTRATION_WIDTH = 132;
 
 interface EmptyStateProps {

@@ -4,6 +4,7 @@ import { type RefreshControlProps, ScrollView, StyleSheet, View } from 'react-na
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
@@ -31,6 +32,7 @@ export function Screen({ children, header, footer, isScrollable, refreshControl 
       style={[styles.fill, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}
+      <SyncBanner />
       {isScrollable ? (
         <ScrollView
           tabIndex={0}

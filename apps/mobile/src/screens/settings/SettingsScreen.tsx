@@ -1,0 +1,36 @@
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { Header, ListGroup, ListRow, Screen } from '@/components/common';
+import { AppearanceRow } from '@/components/settings/AppearanceRow';
+import { AppLockRow } from '@/components/settings/AppLockRow';
+import { MailConnectionRow } from '@/components/settings/MailConnectionRow';
+import { ProfileCard } from '@/components/settings/ProfileCard';
+import { TeamRow } from '@/components/settings/TeamRow';
+import { useProfile } from '@/hooks/useAccount';
+import { useRootNavigation } from '@/navigation/navigators';
+
+export function SettingsScreen() {
+  const navigation = useRootNavigation();
+  const profile = useProfile();
+
+  return (
+    <Screen isScrollable header={<Header title="Settings" />}>
+      {profile && <ProfileCard profile={profile} />}
+      <ListGroup>
+        <MailConnectionRow onPress={() => navigation.navigate('MailConnect')} />
+      </ListGroup>
+      <ListGroup>
+        <AppLockRow />
+        <AppearanceRow />
+      </ListGroup>
+      <ListGroup>
+        {profile?.role === 'admin' && <TeamRow onPress={() => navigation.navigate('Team')} />}
+        <ListRow
+          icon="megaphone-outline"
+          title="Feedback"
+          onPress={() => navigation.navigate('Feedback')}
+        />
+      </ListGroup>
+      <SignOutButton variant="danger" />
+    </Screen>
+  );
+}
