@@ -37,6 +37,16 @@ CREATE TABLE `drafts` (
 	`record` text NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `drafts_by_status` ON `drafts` (`status`,`updated_at`);--> statement-breakpoint
+CREATE TABLE `local_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updated_at` integer NOT NULL,
+	`content` text NOT NULL,
+	`awaited_attempt` integer,
+	`answered_email_ids` text DEFAULT '[]' NOT NULL,
+	`upload_fractions` text DEFAULT '{}' NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `email_bodies` (
 	`id` text PRIMARY KEY NOT NULL,
 	`record` text NOT NULL
@@ -86,14 +96,24 @@ CREATE INDEX `threads_by_sent` ON `threads` (`sent_at`);--> statement-breakpoint
 CREATE INDEX `threads_by_snooze` ON `threads` (`snoozed_until`);--> statement-breakpoint
 CREATE INDEX `threads_by_follow_up` ON `threads` (`follow_up_at`);--> statement-breakpoint
 CREATE INDEX `threads_pending` ON `threads` (`pending_message_count`) WHERE pending_message_count > 0;--> statement-breakpoint
+CREATE TABLE `note_edits` (
+	`id` text PRIMARY KEY NOT NULL,
+	`note_id` text NOT NULL,
+	`base_version` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`conversation_id` text,
 	`updated_at` integer NOT NULL,
+	`title` text NOT NULL,
+	`snippet` text NOT NULL,
+	`is_conflict_copy` integer NOT NULL,
+	`search_text` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `notes_by_update` ON `notes` (`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_by_update` ON `notes` (`updated_at`,`id`);--> statement-breakpoint
 CREATE INDEX `notes_by_conversation` ON `notes` (`conversation_id`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
