@@ -110,6 +110,7 @@ export function createFakePlatform(overrides: Partial<PlatformServices> = {}): F
       takeLaunchPath: jest.fn(() => null),
       subscribeToTaps: jest.fn(() => () => {}),
     },
+    screenPrivacy: { setEnabled: jest.fn(async () => {}) },
     secureStore: {
       getItem: async (key) => secureItems.get(key) ?? null,
       setItem: async (key, value) => void secureItems.set(key, value),

@@ -70,6 +70,7 @@ export function createBrowserPlatform(apiUrl: string): PlatformServices {
         return () => tapListeners.delete(listener);
       },
     },
+    screenPrivacy: { setEnabled: async () => {} },
     secureStore,
     openUrl,
     DateTimePicker,

@@ -5,7 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/common';
 import { textStyles, fontFamilies } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
+import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
 import { InboxScreen } from '@/screens/mail/InboxScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 
 import { Tab } from './navigators';
 import type { TabParamList } from './types';
@@ -48,6 +50,8 @@ export function TabNavigator() {
   return (
     <Tab.Navigator screenOptions={({ route }) => getOptions(route.name)}>
       <Tab.Screen name="Inbox" component={InboxScreen} />
+      <Tab.Screen name="Analytics" component={AnalyticsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );
 }

@@ -17,6 +17,7 @@ export interface PlatformServices {
   files: FileService;
   haptics: Haptics;
   notifications: NotificationService;
+  screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   /** Opens an http, https, mailto or tel URL outside the app. Resolves to false for any other. */
   openUrl(url: string): Promise<boolean>;
@@ -104,6 +105,11 @@ export interface NotificationService {
   /** Returns, once, the path of the notification whose tap launched the app. */
   takeLaunchPath(): string | null;
   subscribeToTaps(listener: (path: string) => void): Unsubscribe;
+}
+
+export interface ScreenPrivacy {
+  /** Hides the app's content from the system's app switcher. */
+  setEnabled(isEnabled: boolean): Promise<void>;
 }
 
 export interface SecureStore {

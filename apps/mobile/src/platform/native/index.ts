@@ -13,6 +13,7 @@ import { HtmlView } from './HtmlView';
 import { notifications } from './notifications';
 import { openUrl } from './openUrl';
 import { RichTextEditor } from './RichTextEditor';
+import { screenPrivacy } from './screenPrivacy';
 import { secureStore } from './secureStore';
 
 export function createNativePlatform(apiUrl: string): PlatformServices {
@@ -27,6 +28,7 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     files,
     haptics,
     notifications,
+    screenPrivacy,
     secureStore,
     openUrl,
     DateTimePicker,
