@@ -1,0 +1,41 @@
+"""A reply in `sending` holds a lease that its API process renews. It expires if that process dies."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlmodel import col, select, update
+
+from app.clock import get_utc_now
+from app.context import AppContext
+from app.models.conversations import Message, MessageStatus
+
+REPLY_LEASE = timedelta(seconds=15)
+INTERRUPTED_ERROR_CODE = "reply_interrupted"
+
+
+def compute_lease_expiry() -> datetime:
+    return get_utc_now() + REPLY_LEASE
+
+
+async def fail_interrupted_replies(context: AppContext) -> None:
+    async with context.database.read() as session:
+        user_ids = await session.exec(
+            select(Message.user_id).where(col(Message.lease_expires_at) < get_utc_now()).distinct()
+        )
+    for user_id in user_ids.all():
+        await fail_expired_leases(context, user_id)
+
+
+async def fail_expired_leases(context: AppContext, user_id: UUID) -> None:
+    """Offer Retry instead of generating again, because a message id causes at most one generation."""
+    async with context.database.write_for_user(user_id) as transaction:
+        await transaction.session.exec(
+            update(Message)
+            .where(col(Message.user_id) == user_id, col(Message.lease_expires_at) < get_utc_now())
+            .values(
+                status=MessageStatus.FAILED,
+                error_code=INTERRUPTED_ERROR_CODE,
+                lease_expires_at=None,
+                version=transaction.version,
+            )
+        )
