@@ -353,6 +353,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("triage_retry_at IS NOT NULL"),
     )
     op.create_index(
+        op.f("ix_emails_user_id_follow_up_at"),
+        "emails",
+        ["user_id", "follow_up_at"],
+        unique=False,
+        postgresql_where=sa.text("follow_up_at IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_emails_user_id_internet_message_id"),
         "emails",
         ["user_id", "internet_message_id"],
@@ -786,6 +793,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_emails_user_id_thread_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_received_at_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_internet_message_id"), table_name="emails")
+    op.drop_index(
+        op.f("ix_emails_user_id_follow_up_at"),
+        table_name="emails",
+        postgresql_where=sa.text("follow_up_at IS NOT NULL"),
+    )
     op.drop_index(
         "ix_emails_triage_retry", table_name="emails", postgresql_where=sa.text("triage_retry_at IS NOT NULL")
     )
