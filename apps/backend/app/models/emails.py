@@ -49,6 +49,7 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
         Index(None, "user_id", "received_at", "id"),
         Index(None, "user_id", "triage", "handled", "received_at", "id"),
         Index("ix_emails_read_pending", "user_id", postgresql_where=text("is_read_pending")),
+        Index(None, "user_id", "follow_up_at", postgresql_where=text("follow_up_at IS NOT NULL")),
         Index("ix_emails_pending", "user_id", "received_at", postgresql_where=text("triage = 'pending'")),
         Index(
             "ix_emails_triage_retry", "triage_retry_at", postgresql_where=text("triage_retry_at IS NOT NULL")
@@ -95,7 +96,7 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
     triage_reason: str = ""
     triage_memory_ids: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
     due_at: datetime | None = None
-    # When a triage job may take this message: the end of a running job's lease, or of the backoff after a failure.
+    # When triage may try again after a failure.
     triage_retry_at: datetime | None = None
     triage_failure_count: int = 0
 

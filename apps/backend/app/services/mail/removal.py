@@ -43,13 +43,13 @@ async def remove_emails(transaction: UserTransaction, *conditions: ColumnElement
 async def restore_removed_states(transaction: UserTransaction, new_emails: Sequence[EmailItem]) -> set[str]:
     """Return the ids of the messages that were in the Inbox before."""
     emails_by_id = {email.id: email for email in new_emails if email.folder is MailFolder.INBOX}
-    removed_emails = await transaction.session.scalars(
+    deleted_rows = await transaction.session.exec(
         delete(RemovedEmail)
         .where(col(RemovedEmail.user_id) == transaction.user_id, col(RemovedEmail.email_id).in_(emails_by_id))
         .returning(RemovedEmail)
     )
     restored_ids = set()
-    for removed_email in removed_emails:
+    for removed_email in deleted_rows.scalars():
         email = emails_by_id[removed_email.email_id]
         email.handled, email.snoozed_until = removed_email.handled, removed_email.snoozed_until
         if removed_email.triage_override:

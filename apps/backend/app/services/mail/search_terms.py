@@ -4,9 +4,7 @@ Folding in Python needs no extension and ignores the database's locale. A word h
 so no operator or quote in the user's text reaches a query.
 """
 
-from os.path import commonprefix
-
-from app.ai.keywords import WORD_PATTERN, extract_keywords, extract_stems, normalize_text
+from app.ai.keywords import extract_keywords, extract_stems, split_words
 from app.models.emails import EmailItem, EmailSearchEntry
 
 MAX_WORD_LENGTH = 64
@@ -19,16 +17,19 @@ LETTER_REPLACEMENTS = str.maketrans({"æ": "ae", "đ": "d", "ð": "d", "ı": "i"
 
 def build_search_entry(email: EmailItem) -> EmailSearchEntry:
     people = " ".join(f"{person['name']} {person['address']}" for person in (*email.to, *email.cc))
-    title_words = _split_words(f"{email.subject} {email.from_name} {email.from_address}")
-    other_words = _split_words(f"{people} {email.unique_body_text}")
-    # Weight A ranks a match in the subject or sender above one in the text.
-    lexemes = [f"'{word}':1A" for word in title_words] + [f"'{word}':2" for word in other_words]
-    return EmailSearchEntry(
-        user_id=email.user_id,
-        email_id=email.id,
-        received_at=email.received_at,
-        vector=" ".join(lexemes[:MAX_INDEXED_WORD_COUNT]),
+    vector = build_search_vector(
+        f"{email.subject} {email.from_name} {email.from_address}", f"{people} {email.unique_body_text}"
     )
+    return EmailSearchEntry(
+        user_id=email.user_id, email_id=email.id, received_at=email.received_at, vector=vector
+    )
+
+
+def build_search_vector(title: str, text: str) -> str:
+    # Weight A ranks a match in the title above one in the text.
+    title_lexemes = [f"'{word}':1A" for word in _split_words(title)]
+    text_lexemes = [f"'{word}':2" for word in _split_words(text)]
+    return " ".join((title_lexemes + text_lexemes)[:MAX_INDEXED_WORD_COUNT])
 
 
 def build_all_words_query(text: str) -> str:
@@ -44,11 +45,13 @@ def build_any_keyword_query(text: str) -> str:
 
 def _build_keyword_term(keyword: str) -> str:
     # A stem is not always a prefix of its word: "company" has the stem "compani".
-    prefix = commonprefix([keyword, *extract_stems(keyword)])
-    return f"'{prefix}':*" if len(prefix) >= MIN_PREFIX_LENGTH else f"'{keyword}'"
+    stem = extract_stems(keyword)[0]
+    prefix = stem if keyword.startswith(stem) else stem[:-1]
+    return f"'{prefix}':*" if len(prefix) >= MIN_PREFIX_LENGTH else f"'{keyword}' | '{stem}'"
 
 
 def _split_words(text: str) -> list[str]:
     """Return each distinct word once, without case or accents."""
-    folded_text = normalize_text(" ".join(dict.fromkeys(text.split()))).translate(LETTER_REPLACEMENTS)
-    return list(dict.fromkeys(word[:MAX_WORD_LENGTH] for word in WORD_PATTERN.findall(folded_text)))
+    # Most words of a long text repeat, so removing repetitions first saves most of the folding.
+    words = split_words(" ".join(dict.fromkeys(text.split())))
+    return list(dict.fromkeys(word[:MAX_WORD_LENGTH].translate(LETTER_REPLACEMENTS) for word in words))

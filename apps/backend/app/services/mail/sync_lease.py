@@ -86,7 +86,7 @@ async def acquire_sync_lease(
         "next_sync_at": now + LEASE_DURATION,
     }
     async with context.database.write() as transaction:
-        lease_id = await transaction.session.scalar(
+        result = await transaction.session.exec(
             insert(MailboxSync)
             .values(user_id=user_id, **values)
             .on_conflict_do_update(
@@ -94,4 +94,5 @@ async def acquire_sync_lease(
             )
             .returning(col(MailboxSync.lease_id))
         )
+    lease_id = result.scalar()
     return SyncLease(context, user_id, lease_id) if lease_id else None
