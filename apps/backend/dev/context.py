@@ -24,7 +24,6 @@ def build_fake_environment(api_url: str, fakes_url: str, smtp_port: int) -> dict
     """The secrets are constant, so that sessions and mail tokens survive a restart."""
     return {
         "PUBLIC_URL": api_url,
-        "APP_REDIRECT_URLS": "clearday://auth,clearday://auth/callback",
         "SESSION_SECRET": "development-session-secret-not-for-production",
         "TOKEN_ENCRYPTION_KEYS": "ZGV2ZWxvcG1lbnQtdG9rZW4tZW5jcnlwdGlvbi1rZXk=",
         "MICROSOFT_CLIENT_ID": CLIENT_ID,

@@ -8,7 +8,7 @@ from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
 from dev.fakes.entra.authorization import ConsentDecision
 
-APP_REDIRECT_URL = "clearday://auth"
+APP_REDIRECT_URL = "clearday://auth/callback"
 
 
 @dataclass(frozen=True)

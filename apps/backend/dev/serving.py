@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
 import uvicorn
-from fastapi import FastAPI
+from starlette.types import ASGIApp
 
 LOOPBACK_ADDRESS = "127.0.0.1"
 LISTEN_BACKLOG = 2048
@@ -43,19 +43,22 @@ def get_listener_port(listener: socket.socket) -> int:
     return int(listener.getsockname()[1])
 
 
-@asynccontextmanager
-async def serve_http(api: FastAPI, listener: socket.socket) -> AsyncIterator[None]:
-    """Serves `api` in the running event loop."""
-    config = uvicorn.Config(
+def build_server_config(api: ASGIApp) -> uvicorn.Config:
+    return uvicorn.Config(
         api,
         log_config=None,
         access_log=False,
-        # The msal routing client reaches the fakes through the LAN address too.
+        # With the LAN option, the stack's own requests no longer come from the loopback address.
         forwarded_allow_ips="*",
         timeout_keep_alive=KEEP_ALIVE_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
-    server = EmbeddedServer(config)
+
+
+@asynccontextmanager
+async def serve_http(api: ASGIApp, listener: socket.socket) -> AsyncIterator[None]:
+    """Serves `api` in the running event loop."""
+    server = EmbeddedServer(build_server_config(api))
     serve_task = asyncio.create_task(server.serve([listener]))
     await server.ready.wait()
     try:

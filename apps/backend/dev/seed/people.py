@@ -1,0 +1,137 @@
+from datetime import timedelta
+from email.utils import formataddr
+from typing import Literal
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from app.clock import get_utc_now
+from app.context import AppContext
+from app.integrations.id_tokens import AccountId
+from app.models.invites import DeliveryStatus, Invite
+from app.models.memories import Memory
+from app.models.notes import Note
+from app.models.users import User, UserRole, UserStatus
+from dev.fakes.directory import Directory
+from dev.fakes.services import FakeServices
+from dev.invitations import ensure_organization
+from dev.seed.files import SeedModel, read_data_file
+from dev.usage import UsageDay, record_usage
+
+MAIN_LOGIN = "alex"
+TEST_INVITE_LIFETIME = timedelta(days=365)
+PENDING_INVITE_LIFETIME = timedelta(days=5, hours=1)
+
+
+class SeedNote(SeedModel):
+    title: str
+    body_html: str
+    days_ago: int
+
+
+class Person(SeedModel):
+    name: str
+    email: str
+    login_note: str | None = None
+    """Makes the person a test login, and describes it in the account picker."""
+    membership: Literal["first_sign_in", "active", "invited", "none"] = "none"
+    role: UserRole = UserRole.MEMBER
+    requires_admin_consent: bool = False
+    daily_message_counts: list[int] = Field(default_factory=list)
+    """Chat messages that the person wrote on each day, ending yesterday."""
+    memories: list[str] = Field(default_factory=list)
+    notes: list[SeedNote] = Field(default_factory=list)
+
+    @property
+    def address(self) -> str:
+        return formataddr((self.name, self.email))
+
+
+class PeopleFile(SeedModel):
+    people: dict[str, Person]
+
+
+def load_people() -> dict[str, Person]:
+    return read_data_file("people.toml", PeopleFile).people
+
+
+def register_accounts(fakes: FakeServices, people: dict[str, Person]) -> None:
+    for person in people.values():
+        if person.login_note:
+            account = fakes.directory.get_account(person.email)
+            account.display_name = person.name
+            account.picker_note = person.login_note
+            account.requires_admin_consent = person.requires_admin_consent
+
+
+async def seed_organization(context: AppContext, people: dict[str, Person]) -> None:
+    for person in people.values():
+        if person.membership in ("first_sign_in", "invited"):
+            await seed_invite(context, person)
+        if person.membership in ("first_sign_in", "active"):
+            user = await seed_user(context, person)
+            await record_usage(context, user, build_usage_days(person.daily_message_counts))
+            await seed_workspace(context, user, person)
+
+
+async def seed_invite(context: AppContext, person: Person) -> None:
+    lifetime = PENDING_INVITE_LIFETIME if person.membership == "invited" else TEST_INVITE_LIFETIME
+    async with context.database.write() as transaction:
+        organization = await ensure_organization(transaction, person.email)
+        invite = Invite(
+            org_id=organization.id,
+            email=person.email,
+            role=person.role,
+            expires_at=get_utc_now() + lifetime,
+            delivery_status=DeliveryStatus.SENT,
+        )
+        transaction.session.add(invite)
+
+
+async def seed_user(context: AppContext, person: Person) -> User:
+    account = Directory().get_account(person.email)
+    async with context.database.write() as transaction:
+        organization = await ensure_organization(transaction, person.email)
+        user = User(
+            org_id=organization.id,
+            external_auth_id=str(AccountId(UUID(account.tenant_id), UUID(account.object_id))),
+            email=person.email,
+            display_name=person.name,
+            role=person.role,
+            # A removed user with an invite has history, and still meets Mail Connect on signing in.
+            status=UserStatus.ACTIVE if person.membership == "active" else UserStatus.REMOVED,
+        )
+        transaction.session.add(user)
+    return user
+
+
+async def seed_workspace(context: AppContext, user: User, person: Person) -> None:
+    async with context.database.write_for_user(user.id) as transaction:
+        for fact in person.memories:
+            transaction.save(Memory(user_id=user.id, fact=fact))
+        for note in person.notes:
+            updated_at = get_utc_now() - timedelta(days=note.days_ago)
+            transaction.save(
+                Note(
+                    user_id=user.id,
+                    id=uuid4(),
+                    title=note.title,
+                    body_html=note.body_html,
+                    updated_at=updated_at,
+                )
+            )
+
+
+def build_usage_days(daily_message_counts: list[int]) -> list[UsageDay]:
+    return [
+        UsageDay(
+            days_ago=days_ago,
+            user_message_count=message_count,
+            conversation_count=1 + message_count // 6,
+            triaged_email_count=3 * message_count,
+            ai_draft_count=message_count // 3,
+            note_count=message_count // 7,
+        )
+        for days_ago, message_count in enumerate(reversed(daily_message_counts), start=1)
+        if message_count > 0
+    ]
