@@ -10,4 +10,5 @@ _markdown = MarkdownIt("zero", {"breaks": True}).enable(["emphasis", "escape", "
 
 def convert_markdown_to_html(model_text: str) -> str:
     """Return rich text that can request nothing and hides nothing."""
-    return _markdown.render(IMAGE_PATTERN.sub("", model_text)).replace("\n", "")
+    html: str = _markdown.render(IMAGE_PATTERN.sub("", model_text))
+    return html.replace("\n", "")

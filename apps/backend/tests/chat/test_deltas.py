@@ -11,7 +11,15 @@ from app.models.conversations import Message, ReplyActivity
 from app.services.chat.deltas import build_delta_events
 from tests.chat.helpers import script_reply, script_tool_call, start_paused_reply
 
-REPLY = Message(id=uuid4(), conversation_id=uuid4(), reply_to_id=uuid4(), attempt=1)
+REPLY = Message(
+    user_id=uuid4(),
+    id=uuid4(),
+    conversation_id=uuid4(),
+    reply_to_id=uuid4(),
+    role="assistant",
+    content="",
+    status="sending",
+)
 
 
 def apply_deltas(content: str, deltas) -> str:

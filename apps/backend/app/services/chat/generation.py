@@ -105,7 +105,7 @@ async def _renew_lease(
         .returning(col(Message.id), *(build_notification(reply.user_id, event) for event in events))
     )
     async with context.database.read() as session:
-        return await session.scalar(statement) is not None
+        return (await session.exec(statement)).first() is not None
 
 
 async def _store_outcome(

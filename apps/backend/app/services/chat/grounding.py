@@ -17,6 +17,7 @@ from app.services.chat import retrieval
 from app.services.chat.exchanges import Exchange
 from app.services.mail.search import search_emails
 from app.services.memories.retrieval import KnownFact, find_relevant_memories
+from app.services.notes.search import search_notes
 
 HISTORY_MESSAGE_COUNT = 20
 MATCHING_EMAIL_COUNT = 4
@@ -52,7 +53,7 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
             events=await list_events(session, user, today),
             meeting=meeting,
             matching_emails=await search_emails(session, user.id, query, limit=MATCHING_EMAIL_COUNT),
-            matching_notes=await retrieval.search_notes(session, user.id, query, limit=MATCHING_NOTE_COUNT),
+            matching_notes=await search_notes(session, user.id, query, limit=MATCHING_NOTE_COUNT),
             needs_action_emails=await retrieval.list_needs_action_emails(session, user.id),
             waiting_emails=await retrieval.list_waiting_emails(session, user.id),
         )

@@ -20,7 +20,7 @@ from app.services.chat.context_writer import ContextWriter
 from app.services.chat.exchanges import Exchange
 from app.services.chat.grounding import HISTORY_MESSAGE_COUNT, Grounding
 from app.services.chat.reply_text import remove_citation_markers
-from app.services.chat.sources import SourceRegistry
+from app.services.chat.sources import Source, SourceRegistry
 
 # Shares of the tokens that the instructions, memories and question leave. The history gets the rest.
 EVENT_SHARE = 0.15
@@ -62,7 +62,8 @@ def _write_events(writer: ContextWriter, events: Sequence[CalendarEvent]) -> str
 
 def _write_sources(writer: ContextWriter, grounding: Grounding) -> str:
     """Take from each list in turn, so that a small context keeps the best of each."""
-    matching_ids = {source.id for source in (*grounding.matching_emails, *grounding.matching_notes)}
+    matches: list[Source] = [*grounding.matching_emails, *grounding.matching_notes]
+    matching_ids = {source.id for source in matches}
     ranks = zip_longest(
         grounding.matching_emails,
         grounding.matching_notes,

@@ -4,19 +4,14 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import cast
-from sqlalchemy.dialects.postgresql import TSQUERY
-from sqlmodel import col, func, or_, select
+from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
 from app.clock import get_utc_now
 from app.models.emails import EmailItem, MailFolder
-from app.models.notes import Note
 from app.schemas.emails import MailSegment
 from app.services.mail.listing import build_segment_conditions
-from app.services.mail.search import RANKED_MATCH_COUNT
-from app.services.mail.search_terms import build_any_keyword_query
 
 NEEDS_ACTION_THREAD_COUNT = 10
 WAITING_THREAD_COUNT = 5
@@ -69,27 +64,6 @@ async def list_open_email_ids(session: AsyncSession, user_id: UUID, thread_ids: 
         .order_by(col(EmailItem.received_at))
     )
     return list(email_ids)
-
-
-async def search_notes(session: AsyncSession, user_id: UUID, text: str, *, limit: int) -> list[Note]:
-    """Return the notes that share a keyword with `text`, best match first."""
-    keyword_query = build_any_keyword_query(text)
-    if not keyword_query:
-        return []
-    query = cast(keyword_query, TSQUERY)
-    newest_match_ids = (
-        select(Note.id)
-        .where(Note.user_id == user_id, col(Note.search_vector).bool_op("@@")(query))
-        .order_by(col(Note.updated_at).desc())
-        .limit(RANKED_MATCH_COUNT)
-    )
-    notes = await session.exec(
-        select(Note)
-        .where(Note.user_id == user_id, col(Note.id).in_(newest_match_ids))
-        .order_by(func.ts_rank(Note.search_vector, query).desc(), col(Note.updated_at).desc())
-        .limit(limit)
-    )
-    return list(notes)
 
 
 def _select_segment(user_id: UUID, segment: MailSegment) -> SelectOfScalar[EmailItem]:

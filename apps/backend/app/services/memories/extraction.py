@@ -137,13 +137,13 @@ async def _request_facts(context: AppContext, batch: ExtractionBatch) -> list[Ex
 
 async def _count_failure(context: AppContext, batch: ExtractionBatch) -> int:
     async with context.database.write() as transaction:
-        failure_count = await transaction.session.scalar(
+        failure_counts = await transaction.session.exec(
             update(Conversation)
             .filter_by(user_id=batch.user.id, id=batch.conversation_id)
             .values(extraction_failure_count=col(Conversation.extraction_failure_count) + 1)
             .returning(col(Conversation.extraction_failure_count))
         )
-    return failure_count or 0
+    return failure_counts.scalar() or 0
 
 
 async def _complete_batch(

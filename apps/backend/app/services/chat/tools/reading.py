@@ -12,6 +12,7 @@ from app.services.chat.context_writer import ContextWriter
 from app.services.chat.sources import Source
 from app.services.chat.tools.base import Tool, ToolContext
 from app.services.mail.search import search_emails
+from app.services.notes.search import search_notes
 
 SEARCH_RESULT_COUNT = 6
 SOURCE_HEADER_TOKENS = 80
@@ -54,9 +55,7 @@ class SearchNotes(Tool):
     async def run(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.SEARCH_NOTES)
         async with context.database.read() as session:
-            notes = await retrieval.search_notes(
-                session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT
-            )
+            notes = await search_notes(session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT)
         return _write_sources(context, notes, max_result_tokens, self.query)
 
 
