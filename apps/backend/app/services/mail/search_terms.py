@@ -44,10 +44,9 @@ def build_any_keyword_query(text: str) -> str:
 
 
 def _build_keyword_term(keyword: str) -> str:
-    # A stem is not always a prefix of its word: "company" has the stem "compani".
-    stem = extract_stems(keyword)[0]
-    prefix = stem if keyword.startswith(stem) else stem[:-1]
-    return f"'{prefix}':*" if len(prefix) >= MIN_PREFIX_LENGTH else f"'{keyword}' | '{stem}'"
+    # The stemmer turns a final y into i: "compani" starts "companies" but not "company".
+    prefix = extract_stems(keyword)[0].removesuffix("i")
+    return f"'{keyword}' | '{prefix}'" + (":*" if len(prefix) >= MIN_PREFIX_LENGTH else "")
 
 
 def _split_words(text: str) -> list[str]:
