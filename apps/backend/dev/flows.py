@@ -5,6 +5,7 @@ from secrets import token_urlsafe
 
 import httpx
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
+from lxml import html
 
 from dev.fakes.entra.authorization import ConsentDecision
 
@@ -23,10 +24,13 @@ def build_bearer_headers(token: str) -> dict[str, str]:
 
 async def submit_authorization(
     http_client: httpx.AsyncClient, authorization_url: str, email: str, decision: ConsentDecision = "accept"
-) -> str:
-    """Answers the fake Entra's pages as `email`, and returns the URL to which it redirects."""
+) -> httpx.Request:
+    """Answers the fake Entra's pages as `email`, and returns the request that a browser would send next."""
     response = await http_client.post(authorization_url, data={"email": email, "decision": decision})
-    return get_redirect_url(response)
+    if response.next_request:
+        return response.next_request
+    form = html.fromstring(response.raise_for_status().text).forms[0]
+    return httpx.Request("POST", form.attrib["action"], data=dict(form.form_values()))
 
 
 async def run_authorization(
@@ -41,8 +45,8 @@ async def run_authorization(
     start_body = {"codeChallenge": create_s256_code_challenge(code_verifier), "redirectUrl": APP_REDIRECT_URL}
     start_response = await api_client.post(start_path, json=start_body, headers=headers)
     authorization_url = start_response.raise_for_status().json()["authorizationUrl"]
-    callback_url = await submit_authorization(api_client, authorization_url, email, decision)
-    app_url = get_redirect_url(await api_client.get(callback_url))
+    callback_request = await submit_authorization(api_client, authorization_url, email, decision)
+    app_url = get_redirect_url(await api_client.send(callback_request))
     return {"code": httpx.URL(app_url).params["code"], "codeVerifier": code_verifier}
 
 

@@ -5,10 +5,10 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from pydantic import NonNegativeInt
+from sqlmodel import insert
 
-from app.context import AppContext
+from app.database.transactions import UserTransaction
 from app.models.activity import ActivityEvent, ActivityType
-from app.models.users import User
 from app.services.activity import increment_daily_usage
 from dev.fakes.schema import CamelCaseModel
 
@@ -23,26 +23,27 @@ class UsageDay(CamelCaseModel):
     note_count: NonNegativeInt = 0
 
 
-async def record_usage(context: AppContext, user: User, days: list[UsageDay]) -> None:
-    now = datetime.now(ZoneInfo(user.timezone))
-    async with context.database.write_for_user(user.id) as transaction:
-        for day in days:
-            local_time = now - timedelta(days=day.days_ago)
-            await increment_daily_usage(
-                transaction,
-                local_time.date(),
-                conversation_count=day.conversation_count,
-                user_message_count=day.user_message_count,
-                assistant_message_count=day.user_message_count,
-            )
-            event_counts = {
-                ActivityType.CHAT_REPLY: day.user_message_count,
-                ActivityType.EMAIL_TRIAGED: day.triaged_email_count,
-                ActivityType.AI_DRAFT_SENT: day.ai_draft_count,
-                ActivityType.NOTE_CREATED: day.note_count,
-            }
-            transaction.session.add_all(
-                ActivityEvent(user_id=user.id, type=activity_type, id=str(uuid4()), at=local_time)
-                for activity_type, event_count in event_counts.items()
-                for _ in range(event_count)
-            )
+async def record_usage(transaction: UserTransaction, timezone: str, days: list[UsageDay]) -> None:
+    now = datetime.now(ZoneInfo(timezone))
+    for day in days:
+        local_time = now - timedelta(days=day.days_ago)
+        await increment_daily_usage(
+            transaction,
+            local_time.date(),
+            conversation_count=day.conversation_count,
+            user_message_count=day.user_message_count,
+            assistant_message_count=day.user_message_count,
+        )
+        event_counts = {
+            ActivityType.CHAT_REPLY: day.user_message_count,
+            ActivityType.EMAIL_TRIAGED: day.triaged_email_count,
+            ActivityType.AI_DRAFT_SENT: day.ai_draft_count,
+            ActivityType.NOTE_CREATED: day.note_count,
+        }
+        events = [
+            {"user_id": transaction.user_id, "type": activity_type, "id": str(uuid4()), "at": local_time}
+            for activity_type, event_count in event_counts.items()
+            for _ in range(event_count)
+        ]
+        if events:
+            await transaction.session.exec(insert(ActivityEvent), params=events)

@@ -4,14 +4,17 @@ from typing import Literal
 from uuid import UUID, uuid4
 
 from pydantic import Field
+from sqlmodel import select
 
 from app.clock import get_utc_now
 from app.context import AppContext
+from app.database.database import lock_user
+from app.database.transactions import Transaction
 from app.integrations.id_tokens import AccountId
 from app.models.invites import DeliveryStatus, Invite
 from app.models.memories import Memory
 from app.models.notes import Note
-from app.models.users import User, UserRole, UserStatus
+from app.models.users import Organization, User, UserRole, UserStatus
 from dev.fakes.directory import Directory
 from dev.fakes.services import FakeServices
 from dev.invitations import ensure_organization
@@ -65,61 +68,54 @@ def register_accounts(fakes: FakeServices, people: dict[str, Person]) -> None:
 
 
 async def seed_organization(context: AppContext, people: dict[str, Person]) -> None:
-    for person in people.values():
-        if person.membership in ("first_sign_in", "invited"):
-            await seed_invite(context, person)
-        if person.membership in ("first_sign_in", "active"):
-            user = await seed_user(context, person)
-            await record_usage(context, user, build_usage_days(person.daily_message_counts))
-            await seed_workspace(context, user, person)
+    async with context.database.write() as transaction:
+        organization = await ensure_organization(transaction, people[MAIN_LOGIN].email)
+        if await transaction.session.scalar(select(Invite.id).where(Invite.org_id == organization.id)):
+            return
+        for person in people.values():
+            if person.membership in ("first_sign_in", "invited"):
+                transaction.session.add(build_invite(organization, person))
+            if person.membership in ("first_sign_in", "active"):
+                await seed_user(transaction, organization, person)
 
 
-async def seed_invite(context: AppContext, person: Person) -> None:
+def build_invite(organization: Organization, person: Person) -> Invite:
     lifetime = PENDING_INVITE_LIFETIME if person.membership == "invited" else TEST_INVITE_LIFETIME
-    async with context.database.write() as transaction:
-        organization = await ensure_organization(transaction, person.email)
-        invite = Invite(
-            org_id=organization.id,
-            email=person.email,
-            role=person.role,
-            expires_at=get_utc_now() + lifetime,
-            delivery_status=DeliveryStatus.SENT,
-        )
-        transaction.session.add(invite)
+    return Invite(
+        org_id=organization.id,
+        email=person.email,
+        role=person.role,
+        expires_at=get_utc_now() + lifetime,
+        delivery_status=DeliveryStatus.SENT,
+    )
 
 
-async def seed_user(context: AppContext, person: Person) -> User:
+async def seed_user(transaction: Transaction, organization: Organization, person: Person) -> None:
     account = Directory().get_account(person.email)
-    async with context.database.write() as transaction:
-        organization = await ensure_organization(transaction, person.email)
-        user = User(
-            org_id=organization.id,
-            external_auth_id=str(AccountId(UUID(account.tenant_id), UUID(account.object_id))),
-            email=person.email,
-            display_name=person.name,
-            role=person.role,
-            # A removed user with an invite has history, and still meets Mail Connect on signing in.
-            status=UserStatus.ACTIVE if person.membership == "active" else UserStatus.REMOVED,
-        )
-        transaction.session.add(user)
-    return user
+    user = User(
+        org_id=organization.id,
+        external_auth_id=str(AccountId(UUID(account.tenant_id), UUID(account.object_id))),
+        email=person.email,
+        display_name=person.name,
+        role=person.role,
+        # A removed user with an invite has history, and still meets Mail Connect on signing in.
+        status=UserStatus.ACTIVE if person.membership == "active" else UserStatus.REMOVED,
+    )
+    transaction.session.add(user)
+    await transaction.session.flush()
 
-
-async def seed_workspace(context: AppContext, user: User, person: Person) -> None:
-    async with context.database.write_for_user(user.id) as transaction:
-        for fact in person.memories:
-            transaction.save(Memory(user_id=user.id, fact=fact))
-        for note in person.notes:
-            updated_at = get_utc_now() - timedelta(days=note.days_ago)
-            transaction.save(
-                Note(
-                    user_id=user.id,
-                    id=uuid4(),
-                    title=note.title,
-                    body_html=note.body_html,
-                    updated_at=updated_at,
-                )
+    user_transaction = await lock_user(transaction, user.id)
+    user_transaction.save(user)
+    await record_usage(user_transaction, user.timezone, build_usage_days(person.daily_message_counts))
+    for fact in person.memories:
+        user_transaction.save(Memory(user_id=user.id, fact=fact))
+    for note in person.notes:
+        updated_at = get_utc_now() - timedelta(days=note.days_ago)
+        user_transaction.save(
+            Note(
+                user_id=user.id, id=uuid4(), title=note.title, body_html=note.body_html, updated_at=updated_at
             )
+        )
 
 
 def build_usage_days(daily_message_counts: list[int]) -> list[UsageDay]:

@@ -19,7 +19,7 @@ class AuthorizationRequest(BaseModel):
     nonce: str | None = None
     code_challenge: str | None = None
     code_challenge_method: Literal["S256"] | None = None
-    response_mode: Literal["query"] = "query"
+    response_mode: Literal["query", "form_post"] = "query"
     prompt: str | None = None
     login_hint: str | None = None
 

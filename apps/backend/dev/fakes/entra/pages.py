@@ -114,6 +114,10 @@ def render_consent_page(
     )
 
 
-def redirect_to_client(request: AuthorizationRequest, parameters: dict[str, str]) -> RedirectResponse:
-    state = {"state": request.state} if request.state else {}
-    return RedirectResponse(str(httpx.URL(request.redirect_uri).copy_merge_params(parameters | state)), 302)
+def redirect_to_client(request: AuthorizationRequest, parameters: dict[str, str]) -> Response:
+    if request.state:
+        parameters = parameters | {"state": request.state}
+    if request.response_mode == "form_post":
+        template = templates.get_template("form_post.html")
+        return HTMLResponse(template.render(redirect_uri=request.redirect_uri, parameters=parameters))
+    return RedirectResponse(str(httpx.URL(request.redirect_uri).copy_merge_params(parameters)), 302)
