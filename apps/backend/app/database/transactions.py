@@ -43,12 +43,12 @@ class UserTransaction(Transaction):
     async def delete_where(self, model: type[SyncedRow], *conditions: ColumnElement[bool]) -> None:
         """Delete this user's matching rows and put their deletions in the change feed."""
         columns = inspect(model).columns
-        deleted_ids = await self.session.scalars(
+        result = await self.session.exec(
             delete(model).where(columns.user_id == self.user_id, *conditions).returning(columns.id)
         )
         deletions = [
             {"user_id": self.user_id, "resource": model.resource, "id": str(row_id), "version": self.version}
-            for row_id in deleted_ids
+            for row_id in result.scalars()
         ]
         if deletions:
             await self.session.exec(insert(Deletion).on_conflict_do_nothing(), params=deletions)

@@ -25,8 +25,12 @@ class BacklogCollector(Collector):
         return iter(())
 
     def collect(self) -> Iterator[GaugeMetricFamily]:
-        queue_age = GaugeMetricFamily("clearday_queue_age_seconds", "Age of the oldest waiting job.", labels=["queue"])
-        for queue_name, age_seconds in measure_queue_ages(self._settings.broker_url.get_secret_value()).items():
+        queue_age = GaugeMetricFamily(
+            "clearday_queue_age_seconds", "Age of the oldest waiting job.", labels=["queue"]
+        )
+        for queue_name, age_seconds in measure_queue_ages(
+            self._settings.broker_url.get_secret_value()
+        ).items():
             queue_age.add_metric([queue_name], age_seconds)
         yield queue_age
         yield GaugeMetricFamily(
@@ -47,7 +51,9 @@ def serve_worker_metrics(settings: Settings) -> None:
     if settings.metrics_port is None:
         return
     if MULTIPROCESS_VARIABLE not in os.environ:
-        raise SystemExit(f"A worker with METRICS_PORT needs {MULTIPROCESS_VARIABLE} set to an empty directory.")
+        raise SystemExit(
+            f"A worker with METRICS_PORT needs {MULTIPROCESS_VARIABLE} set to an empty directory."
+        )
     registry = CollectorRegistry()
     MultiProcessCollector(registry)
     start_http_server(settings.metrics_port, settings.metrics_host, registry)

@@ -3,6 +3,7 @@
 from collections import Counter
 from dataclasses import dataclass
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
@@ -13,12 +14,10 @@ from sqlalchemy import (
     cast,
     func,
     literal,
-    null,
-    select,
     tuple_,
     union_all,
 )
-from sqlmodel import SQLModel, col, delete, inspect, update
+from sqlmodel import SQLModel, col, delete, inspect, select, update
 
 from app.clock import get_utc_now
 from app.context import AppContext
@@ -45,6 +44,8 @@ from app.schemas.notes import NotePublic
 from app.schemas.triage import SenderRulePublic, ThreadSummaryPublic
 from app.schemas.users import ProfilePublic
 from app.services.cursors import decode_cursor, encode_cursor
+
+RowQuery = Select[*tuple[Any, ...]]
 
 PAGE_SIZE = 200
 DELETION_RETENTION = timedelta(days=60)
@@ -100,11 +101,11 @@ def _build_key(source: FeedSource) -> ColumnElement[str]:
     return cast(key, Text)
 
 
-def _select_after_cursor(source: FeedSource, *selected: ColumnElement[object]) -> Select:
+def _select_after_cursor(source: FeedSource, *selected: ColumnElement[Any]) -> RowQuery:
     columns = inspect(source.model).columns
     position = tuple_(columns.version, literal(source.name, Text), _build_key(source))
     return (
-        select(*selected)
+        Select(*selected)
         .where(
             columns[source.owner_column] == bindparam("user_id"),
             columns.version >= bindparam("version"),
@@ -115,14 +116,14 @@ def _select_after_cursor(source: FeedSource, *selected: ColumnElement[object]) -
     )
 
 
-def _select_positions(source: FeedSource) -> Select:
+def _select_positions(source: FeedSource) -> RowQuery:
     version = inspect(source.model).columns.version
     return _select_after_cursor(
         source, version, literal(source.name, Text).label("source"), _build_key(source).label("key")
     )
 
 
-def _select_rows(source: FeedSource) -> Select:
+def _select_rows(source: FeedSource) -> RowQuery:
     columns = inspect(source.model).columns
     return _select_after_cursor(source, *(columns[name] for name in source.schema.model_fields))
 
@@ -166,15 +167,17 @@ def _check_cursor_range(cursor: FeedCursor, initial_version: int, counter: Chang
 async def prune_deletions(context: AppContext) -> None:
     is_expired = col(Deletion.deleted_at) < get_utc_now() - DELETION_RETENTION
     async with context.database.read() as session:
-        user_ids = (await session.scalars(select(col(Deletion.user_id)).where(is_expired).distinct())).all()
+        user_ids = await session.exec(select(Deletion.user_id).where(is_expired).distinct())
     for user_id in user_ids:
         async with context.database.write() as transaction:
-            versions = await transaction.session.scalars(
+            result = await transaction.session.exec(
                 delete(Deletion)
                 .where(col(Deletion.user_id) == user_id, is_expired)
                 .returning(col(Deletion.version))
             )
-            pruned_version = func.greatest(ChangeCounter.pruned_deletion_version, max(versions, default=0))
+            pruned_version = func.greatest(
+                ChangeCounter.pruned_deletion_version, max(result.scalars(), default=0)
+            )
             await transaction.session.exec(
                 update(ChangeCounter)
                 .where(col(ChangeCounter.user_id) == user_id)

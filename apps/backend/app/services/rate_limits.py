@@ -32,7 +32,7 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: UUI
     window_seconds = limit.window.total_seconds()
     end_timestamp = (timestamp // window_seconds + 1) * window_seconds
     async with context.database.read() as session:
-        request_counts = await session.scalars(
+        result = await session.exec(
             insert(RateLimitWindow)
             .values(
                 key=f"{limit.name}:{subject}",
@@ -45,7 +45,7 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: UUI
             )
             .returning(col(RateLimitWindow.request_count))
         )
-    if request_counts.one() > limit.max_request_count:
+    if result.scalar_one() > limit.max_request_count:
         raise RateLimitedError(
             f"The {limit.name} limit is {limit.max_request_count} requests in {window_seconds:.0f} seconds.",
             retry_after_seconds=math.ceil(end_timestamp - timestamp),

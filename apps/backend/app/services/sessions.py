@@ -43,18 +43,22 @@ class Authentication:
     session_id: UUID
 
 
+def _load_signing_key(context: AppContext) -> jwt.Key:
+    return jwt.Key.load(context.settings.session_secret.get_secret_value(), algorithm=SIGNING_ALGORITHM)
+
+
 def issue_session_token(context: AppContext, transaction: Transaction, user_id: UUID) -> str:
     user_session = UserSession(user_id=user_id, expires_at=get_utc_now() + SESSION_LIFETIME)
     transaction.session.add(user_session)
     claims = {"sub": str(user_id), "jti": str(user_session.id), "exp": user_session.expires_at}
-    return jwt.encode(claims, context.settings.session_secret.get_secret_value(), SIGNING_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(context), SIGNING_ALGORITHM)
 
 
 async def authenticate_token(context: AppContext, token: str) -> Authentication:
     try:
         claims = jwt.decode(
             token,
-            context.settings.session_secret.get_secret_value(),
+            _load_signing_key(context),
             algorithms=[SIGNING_ALGORITHM],
             options={"require": ["sub", "jti", "exp"]},
         )

@@ -32,7 +32,7 @@ class CeleryJobQueue:
             await asyncio.to_thread(
                 self._celery.tasks[job_name].apply_async,
                 request.arguments,
-                countdown=request.delay_seconds or None,
+                countdown=request.delay_seconds,
             )
         except OperationalError as error:
             logger.error("job_not_enqueued", job=job_name, exc_info=error)
@@ -63,10 +63,11 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
 
     for job in JOB_DEFINITIONS:
         name = job.function.__name__
-        task = celery.task(build_task(job.function), name=name, queue=job.queue.value, shared=False)
+        task = celery.task(name=name, queue=job.queue.value, shared=False)(build_task(job.function))
         if job.interval:
             # A run that is still queued when the next one is due has nothing left to do.
-            celery.add_periodic_task(job.interval, task.s(), name=name, expires=job.interval.total_seconds())
+            interval_seconds = job.interval.total_seconds()
+            celery.add_periodic_task(interval_seconds, task.s(), name=name, expires=interval_seconds)
     return celery
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from app.models.emails import EmailItem
+from app.models.emails import EmailItem, MailFolder
 from app.services.triage.results import build_due_condition
 
 MAX_DUE_EMAILS_PER_BATCH = 40
@@ -17,8 +17,14 @@ MAX_DUE_EMAILS_PER_BATCH = 40
 class DueThread:
     """Both lists are oldest first."""
 
+    emails: list[EmailItem] = field(default_factory=list)
     due_emails: list[EmailItem] = field(default_factory=list)
-    other_emails: list[EmailItem] = field(default_factory=list)
+
+    def has_reply_after(self, email: EmailItem) -> bool:
+        return any(
+            other.folder is MailFolder.SENT and other.received_at >= email.received_at
+            for other in self.emails
+        )
 
 
 async def load_due_threads(session: AsyncSession, user_id: UUID) -> list[DueThread]:
@@ -38,7 +44,9 @@ async def load_due_threads(session: AsyncSession, user_id: UUID) -> list[DueThre
     threads: defaultdict[str, DueThread] = defaultdict(DueThread)
     for email, is_email_due in rows:
         thread = threads[email.thread_id]
-        (thread.due_emails if is_email_due else thread.other_emails).append(email)
+        thread.emails.append(email)
+        if is_email_due:
+            thread.due_emails.append(email)
     return sorted(threads.values(), key=lambda thread: thread.due_emails[-1].received_at, reverse=True)
 
 

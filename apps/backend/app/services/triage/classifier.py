@@ -65,7 +65,7 @@ async def classify_thread(
     )
 
 
-def _get_retry_delay(error: Exception) -> bool | float:
+def _get_retry_delay(error: BaseException) -> bool | float:
     if not isinstance(error, ModelRateLimitedError):
         return False
     return min(float(error.retry_after_seconds or 1), MAX_RETRY_AFTER_SECONDS)

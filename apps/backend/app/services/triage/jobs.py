@@ -16,7 +16,7 @@ from app.ai.errors import (
 )
 from app.context import AppContext
 from app.jobs import JobRequest
-from app.models.emails import EmailItem
+from app.models.emails import EmailItem, Triage
 from app.models.triage import SenderRule
 from app.models.users import User, UserStatus
 from app.services.memories.retrieval import KnownFact, list_known_facts
@@ -24,7 +24,7 @@ from app.services.triage.automatic_mail import classify_automatic_mail
 from app.services.triage.batches import DueThread, has_due_mail, load_due_threads
 from app.services.triage.classifier import classify_thread, get_max_new_mail_count
 from app.services.triage.leases import lease_triage
-from app.services.triage.results import build_due_condition, store_failure, store_result
+from app.services.triage.results import TriageResult, build_due_condition, store_failure, store_result
 from app.services.triage.sender_rules import build_rule_result, load_sender_rules
 
 MAX_CONCURRENT_MODEL_CALLS = 8
@@ -91,8 +91,7 @@ async def _triage_batch(context: AppContext, user: User) -> None:
 async def _triage_thread(context: AppContext, batch: _Batch, thread: DueThread) -> None:
     emails_for_model = []
     for email in thread.due_emails:
-        rule = batch.rules_by_address.get(email.from_address.lower())
-        if result := classify_automatic_mail(email) or (rule and build_rule_result(rule)):
+        if result := _classify_without_model(batch, thread, email):
             async with context.database.write_for_user(batch.user.id) as transaction:
                 await store_result(transaction, [email], result)
         else:
@@ -101,9 +100,19 @@ async def _triage_thread(context: AppContext, batch: _Batch, thread: DueThread) 
         # Messages that do not fit in the prompt stay pending for the next batch.
         new_emails = emails_for_model[-get_max_new_mail_count(context.model) :]
         earlier_emails = [
-            email for email in thread.other_emails if email.received_at <= new_emails[-1].received_at
+            email
+            for email in thread.emails
+            if email not in new_emails and email.received_at <= new_emails[-1].received_at
         ]
         await _triage_with_model(context, batch, new_emails, earlier_emails)
+
+
+def _classify_without_model(batch: _Batch, thread: DueThread, email: EmailItem) -> TriageResult | None:
+    # Shown to the model as new, an answered request would put the "Thanks" after it in Needs Action.
+    if email.handled and thread.has_reply_after(email):
+        return TriageResult(Triage.NEEDS_ACTION, "You have replied to this message.")
+    rule = batch.rules_by_address.get(email.from_address.lower())
+    return classify_automatic_mail(email) or (build_rule_result(rule) if rule else None)
 
 
 async def _triage_with_model(

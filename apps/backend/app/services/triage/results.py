@@ -48,10 +48,11 @@ async def store_result(
     connected_at = await transaction.session.scalar(
         select(MailConnection.connected_at).where(MailConnection.user_id == transaction.user_id)
     )
-    new_email_ids = [
-        email.id for email in updated_emails if connected_at and email.received_at >= connected_at
-    ]
-    await record_activity(transaction, ActivityType.EMAIL_TRIAGED, *new_email_ids)
+    if connected_at:
+        # Graph's timestamps have whole seconds.
+        start = connected_at.replace(microsecond=0)
+        new_email_ids = [email.id for email in updated_emails if email.received_at >= start]
+        await record_activity(transaction, ActivityType.EMAIL_TRIAGED, *new_email_ids)
 
 
 async def store_failure(
@@ -75,23 +76,22 @@ async def _update_due_emails(
     failure_count: int,
 ) -> list[EmailItem]:
     """Checks the condition again, because the user may have moved a message during the model call."""
-    updated_ids = set(
-        await transaction.session.scalars(
-            update(EmailItem)
-            .where(col(EmailItem.user_id) == transaction.user_id, build_due_condition())
-            .where(col(EmailItem.id).in_([email.id for email in emails]))
-            .values(
-                triage=result.triage,
-                triage_source=result.source,
-                triage_reason=result.reason,
-                triage_memory_ids=result.memory_ids,
-                due_at=result.due_at,
-                triage_retry_at=retry_at,
-                triage_failure_count=failure_count,
-                version=transaction.version,
-            )
-            .returning(col(EmailItem.id))
-            .execution_options(synchronize_session=False)
+    updated_rows = await transaction.session.exec(
+        update(EmailItem)
+        .where(col(EmailItem.user_id) == transaction.user_id, build_due_condition())
+        .where(col(EmailItem.id).in_([email.id for email in emails]))
+        .values(
+            triage=result.triage,
+            triage_source=result.source,
+            triage_reason=result.reason,
+            triage_memory_ids=result.memory_ids,
+            due_at=result.due_at,
+            triage_retry_at=retry_at,
+            triage_failure_count=failure_count,
+            version=transaction.version,
         )
+        .returning(col(EmailItem.id))
+        .execution_options(synchronize_session=False)
     )
+    updated_ids = set(updated_rows.scalars())
     return [email for email in emails if email.id in updated_ids]

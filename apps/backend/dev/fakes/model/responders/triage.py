@@ -4,11 +4,12 @@ import re
 from calendar import day_name
 from datetime import date, timedelta
 
+from app.ai.keywords import extract_stems
 from dev.fakes.model.exchange import FakeReply, ModelRequest, UntrustedBlock
 
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=[.?!])\s+|\n+")
 REQUEST_PATTERN = re.compile(
-    r"\b(?:(?:can|could|would|will) you(?: please)?|please|need you to) (.+)", re.IGNORECASE
+    r"\b(?:(?:can|could|would|will) you(?! like)(?: please)?|please|need you to) (.+)", re.IGNORECASE
 )
 APPROVAL_PATTERN = re.compile(
     r"\bapproval (?:needed|required)|\b(?:needs|for|awaits) your\b|action required", re.IGNORECASE
@@ -24,7 +25,7 @@ def build_reply(request: ModelRequest) -> FakeReply:
     mails = request.find_blocks("new_mail")[::-1]
     for mail in mails:
         if reason := _describe_request(mail):
-            memories = request.find_blocks("memory")[:1]
+            memories = _find_related_memories(request, mail)[:1]
             return FakeReply(
                 content={
                     "group": "needs_action",
@@ -35,6 +36,13 @@ def build_reply(request: ModelRequest) -> FakeReply:
             )
     reason = f"{_get_sender_name(mails[0])} shares an update and asks nothing of you."
     return FakeReply(content={"group": "fyi", "reason": reason, "deadline": None, "memory_numbers": []})
+
+
+def _find_related_memories(request: ModelRequest, mail: UntrustedBlock) -> list[UntrustedBlock]:
+    subject_stems = set(extract_stems(mail.attributes.get("subject", "")))
+    return [
+        memory for memory in request.find_blocks("memory") if subject_stems & set(extract_stems(memory.text))
+    ]
 
 
 def _get_sender_name(mail: UntrustedBlock) -> str:
