@@ -3,7 +3,6 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from pydantic import BaseModel
 from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -13,7 +12,7 @@ from app.database.transactions import Transaction
 from app.errors import AppError, NotFoundError
 from app.models.invites import DeliveryStatus, Invite, InviteStatus
 from app.models.users import User, UserRole, UserStatus
-from app.schemas.base import Page
+from app.schemas.base import Page, RequestModel
 from app.schemas.team import InviteCreate, InvitePublic
 from app.services.cursors import decode_cursor, encode_cursor
 from app.services.invite_emails import send_invite_email
@@ -44,7 +43,7 @@ class InviteClosedError(AppError):
     message = "The invite was already accepted or revoked."
 
 
-class InviteCursor(BaseModel):
+class InviteCursor(RequestModel):
     created_at: datetime
     id: UUID
 
@@ -59,7 +58,7 @@ async def list_invites(context: AppContext, org_id: UUID, cursor: str | None) ->
         invites = (await session.exec(query)).all()
     page = Page[InvitePublic](items=[_describe_invite(invite) for invite in invites[:INVITE_PAGE_SIZE]])
     if len(invites) > INVITE_PAGE_SIZE:
-        page.next_cursor = encode_cursor(InviteCursor.model_validate(page.items[-1], from_attributes=True))
+        page.next_cursor = encode_cursor(InviteCursor.model_validate(page.items[-1]))
     return page
 
 

@@ -2,8 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import BaseModel
-from sqlmodel import col, func, select, tuple_, update
+from sqlmodel import col, func, literal, select, tuple_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
@@ -11,7 +10,7 @@ from app.database.database import lock_user
 from app.errors import AppError, NotFoundError
 from app.models.invites import Invite, InviteStatus
 from app.models.users import User, UserRole, UserStatus
-from app.schemas.base import Page
+from app.schemas.base import Page, RequestModel
 from app.schemas.team import MemberPublic
 from app.services.cursors import decode_cursor, encode_cursor
 from app.services.mail_connections import erase_mailbox
@@ -27,7 +26,7 @@ class LastAdminError(AppError):
     message = "Assign another admin first"
 
 
-class MemberCursor(BaseModel):
+class MemberCursor(RequestModel):
     display_name: str
     id: UUID
 
@@ -37,12 +36,12 @@ async def list_members(context: AppContext, org_id: UUID, cursor: str | None) ->
     query = select(User).where(User.org_id == org_id, User.status == UserStatus.ACTIVE).order_by(*sort_key)
     if cursor is not None:
         after = decode_cursor(MemberCursor, cursor)
-        query = query.where(tuple_(*sort_key) > (func.lower(after.display_name), after.id))
+        query = query.where(tuple_(*sort_key) > tuple_(func.lower(after.display_name), literal(after.id)))
     async with context.database.read() as session:
         users = (await session.exec(query.limit(MEMBER_PAGE_SIZE + 1))).all()
     page = Page[MemberPublic](items=[MemberPublic.model_validate(user) for user in users[:MEMBER_PAGE_SIZE]])
     if len(users) > MEMBER_PAGE_SIZE:
-        page.next_cursor = encode_cursor(MemberCursor.model_validate(page.items[-1], from_attributes=True))
+        page.next_cursor = encode_cursor(MemberCursor.model_validate(page.items[-1]))
     return page
 
 
