@@ -1,7 +1,7 @@
 from datetime import timedelta
 from email.utils import formataddr
 from typing import Literal
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from pydantic import Field
 from sqlmodel import select
@@ -9,27 +9,20 @@ from sqlmodel import select
 from app.clock import get_utc_now
 from app.context import AppContext
 from app.database.database import lock_user
-from app.database.transactions import Transaction
+from app.database.transactions import Transaction, UserTransaction
 from app.integrations.id_tokens import AccountId
 from app.models.invites import DeliveryStatus, Invite
-from app.models.memories import Memory
-from app.models.notes import Note
 from app.models.users import Organization, User, UserRole, UserStatus
 from dev.fakes.directory import Directory
 from dev.fakes.services import FakeServices
 from dev.invitations import ensure_organization
 from dev.seed.files import SeedModel, read_data_file
+from dev.seed.workspace import seed_workspace
 from dev.usage import UsageDay, record_usage
 
 MAIN_LOGIN = "alex"
 TEST_INVITE_LIFETIME = timedelta(days=365)
 PENDING_INVITE_LIFETIME = timedelta(days=5, hours=1)
-
-
-class SeedNote(SeedModel):
-    title: str
-    body_html: str
-    days_ago: int
 
 
 class Person(SeedModel):
@@ -42,8 +35,6 @@ class Person(SeedModel):
     requires_admin_consent: bool = False
     daily_message_counts: list[int] = Field(default_factory=list)
     """Chat messages that the person wrote on each day, ending yesterday."""
-    memories: list[str] = Field(default_factory=list)
-    notes: list[SeedNote] = Field(default_factory=list)
 
     @property
     def address(self) -> str:
@@ -76,7 +67,9 @@ async def seed_organization(context: AppContext, people: dict[str, Person]) -> N
             if person.membership in ("first_sign_in", "invited"):
                 transaction.session.add(build_invite(organization, person))
             if person.membership in ("first_sign_in", "active"):
-                await seed_user(transaction, organization, person)
+                user_transaction = await seed_user(transaction, organization, person)
+                if person is people[MAIN_LOGIN]:
+                    seed_workspace(user_transaction)
 
 
 def build_invite(organization: Organization, person: Person) -> Invite:
@@ -90,7 +83,7 @@ def build_invite(organization: Organization, person: Person) -> Invite:
     )
 
 
-async def seed_user(transaction: Transaction, organization: Organization, person: Person) -> None:
+async def seed_user(transaction: Transaction, organization: Organization, person: Person) -> UserTransaction:
     account = Directory().get_account(person.email)
     user = User(
         org_id=organization.id,
@@ -98,6 +91,7 @@ async def seed_user(transaction: Transaction, organization: Organization, person
         email=person.email,
         display_name=person.name,
         role=person.role,
+        created_at=get_utc_now() - timedelta(days=len(person.daily_message_counts)),
         # A removed user with an invite has history, and still meets Mail Connect on signing in.
         status=UserStatus.ACTIVE if person.membership == "active" else UserStatus.REMOVED,
     )
@@ -107,15 +101,7 @@ async def seed_user(transaction: Transaction, organization: Organization, person
     user_transaction = await lock_user(transaction, user.id)
     user_transaction.save(user)
     await record_usage(user_transaction, user.timezone, build_usage_days(person.daily_message_counts))
-    for fact in person.memories:
-        user_transaction.save(Memory(user_id=user.id, fact=fact))
-    for note in person.notes:
-        updated_at = get_utc_now() - timedelta(days=note.days_ago)
-        user_transaction.save(
-            Note(
-                user_id=user.id, id=uuid4(), title=note.title, body_html=note.body_html, updated_at=updated_at
-            )
-        )
+    return user_transaction
 
 
 def build_usage_days(daily_message_counts: list[int]) -> list[UsageDay]:

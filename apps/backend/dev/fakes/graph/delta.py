@@ -1,9 +1,10 @@
 """Message delta. A link carries its whole cursor, so it can be replayed and survives a restart."""
 
+import json
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Response
 from pydantic import BaseModel
 
 from dev.fakes.exchange.message import MailFolderId, Message
@@ -31,7 +32,7 @@ class DeltaCursor(BaseModel):
 
 
 @router.get("/me/mailFolders/{mail_folder_id}/messages/delta")
-async def get_message_delta(call: Call, mail_folder_id: MailFolderId) -> JsonObject:
+async def get_message_delta(call: Call, mail_folder_id: MailFolderId) -> Response:
     cursor = read_cursor(call)
     if mail_folder_id == "inbox" and call.mailbox.scripted_delta_pages:
         page = build_intermediate_page(call, call.mailbox.scripted_delta_pages.pop(0), cursor)
@@ -44,7 +45,8 @@ async def get_message_delta(call: Call, mail_folder_id: MailFolderId) -> JsonObj
         hold = call.mailbox.delta_holds.pop(0)
         hold.reached.set()
         await hold.released.wait()
-    return page
+    # FastAPI's serializer rejects a lone surrogate, which Graph can send as an escape.
+    return Response(json.dumps(page), media_type="application/json")
 
 
 def read_cursor(call: GraphCall) -> DeltaCursor:

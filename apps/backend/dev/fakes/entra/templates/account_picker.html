@@ -17,7 +17,7 @@
 <form method="post">
   <label for="email">Email address</label>
   <div class="row">
-    <input id="email" name="email" type="email" placeholder="name@company.example" required />
+    <input id="email" name="email" type="email" placeholder="name@example.com" required />
     <button class="primary">Next</button>
   </div>
 </form>
