@@ -33,7 +33,9 @@ export function buildEmail(fields: Partial<EmailItem> = {}): EmailItem {
     fromName: 'Maya Okafor',
     to: [{ name: 'Alex Marin', address: 'alex@contoso.example' }],
     cc: [],
+    bcc: [],
     replyTo: [],
+    attachments: [],
     subject: 'Budget sign-off',
     preview: 'Can you approve the total?',
     uniqueBodyText: 'Can you approve the total?',
@@ -69,6 +71,7 @@ export function buildNote(fields: Partial<Note> = {}): Note {
     conversationId: null,
     title: 'Rollout plan',
     bodyHtml: '<p>Phase one covers two floors.</p>',
+    isConflictCopy: false,
     updatedAt: TIMESTAMP,
     ...fields,
   };

@@ -9,16 +9,14 @@ export async function insertPendingChanges(
   writeId: number,
   changes: LocalChange[],
 ): Promise<void> {
-  await transaction
-    .insert(pendingChanges)
-    .values(
-      changes.map((change) => ({
-        writeId,
-        resource: change.resource,
-        recordId: change.id,
-        change,
-      })),
-    );
+  await transaction.insert(pendingChanges).values(
+    changes.map((change) => ({
+      writeId,
+      resource: change.resource,
+      recordId: change.id,
+      change,
+    })),
+  );
 }
 
 /** Oldest first, which is the order in which they apply. */

@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+import { syncWithNotifications } from '@/sync/mailNotifications';
+
 import { foregroundChanged, networkChanged } from './connectivitySlice';
 import { restoreSession } from './session';
 import type { AppThunk } from './types';
@@ -7,9 +9,11 @@ import type { AppThunk } from './types';
 function syncInBackground(): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, { session }) => {
     if (!session) return;
-    // A successful pull clears an outdated "unreachable" state, which would hold back the outbox.
-    await session.sync.pull();
-    await Promise.all([session.sync.flushOutbox(), session.sync.syncMail()]);
+    await syncWithNotifications(session, async () => {
+      // A successful pull clears an outdated "unreachable" state, which would hold back the outbox.
+      await session.sync.pull();
+      await Promise.all([session.sync.flushOutbox(), session.sync.syncMail()]);
+    });
   };
 }
 

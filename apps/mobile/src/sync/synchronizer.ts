@@ -1,7 +1,9 @@
 import { getTableName } from 'drizzle-orm';
 
+import { LAST_MAIL_SYNC_AT } from '@/constants/mailStoredValues';
 import { getMailConnection } from '@/database/mailConnections';
 import { outbox } from '@/database/schema/sync';
+import { setStoredValue } from '@/database/storedValues';
 import { connectSocket } from '@/services/socketClient';
 import { requestMailSync } from '@/services/syncService';
 import type { SocketEvent } from '@/types/socket';
@@ -9,6 +11,7 @@ import { getBackoffDelayMs } from '@/utils/backoff';
 
 import { pullChanges } from './changeFeed';
 import { coalesceRuns } from './coalesceRuns';
+import { createBodyPrefetcher } from './mailBodies';
 import type { SyncContext } from './operation';
 import { operations } from './operations';
 import { createOutboxSender } from './outboxSender';
@@ -51,11 +54,14 @@ export function createSynchronizer(
     if (tableNames.includes(getTableName(outbox))) void sender.flush();
   });
 
+  const prefetchBodies = coalesceRuns(createBodyPrefetcher(context));
+
   const pull = coalesceRuns(async () => {
     clearTimeout(retryTimer);
     try {
       await pullChanges(context);
       failureCount = 0;
+      void Promise.allSettled([prefetchBodies()]);
     } catch (error) {
       failureCount += 1;
       if (stopLiveUpdates) retryTimer = setTimeout(requestPull, getBackoffDelayMs(failureCount));
@@ -74,6 +80,9 @@ export function createSynchronizer(
     try {
       if (connection?.status === 'connected' || connection?.status === 'error') {
         await requestMailSync(http);
+        await database.write((transaction) =>
+          setStoredValue(transaction, LAST_MAIL_SYNC_AT, Date.now()),
+        );
       }
     } finally {
       await pull();

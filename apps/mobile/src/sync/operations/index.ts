@@ -1,5 +1,13 @@
 import type { Operation } from '../operation';
+import { composeOperations } from './compose';
+import { mailOperations } from './mail';
+import { notesOperations } from './notes';
 import { updateProfileOperation } from './profile';
 
 /** Every operation that the outbox can send. */
-export const operations: Operation<unknown>[] = [updateProfileOperation];
+export const operations: Operation<unknown>[] = [
+  ...composeOperations,
+  ...mailOperations,
+  ...notesOperations,
+  updateProfileOperation,
+];

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text, TextInput } from '@/components/common';
+import { CharacterCounter } from '@/components/forms';
+import { MIN_TARGET_SIZE, spacing } from '@/constants/layout';
+import { MAX_NOTE_TITLE_LENGTH } from '@/utils/notes';
+import { countCharacters } from '@/utils/text';
+
+const COUNTER_THRESHOLD = 100;
+
+interface NoteTitleFieldProps {
+  value: string;
+  isTooLong: boolean;
+  autoFocus: boolean;
+  onChangeText: (text: string) => void;
+  onSubmit: () => void;
+}
+
+export function NoteTitleField({
+  value,
+  isTooLong,
+  autoFocus,
+  onChangeText,
+  onSubmit,
+}: NoteTitleFieldProps) {
+  return (
+    <View>
+      <TextInput
+        variant="subject"
+        aria-label="Title"
+        placeholder="Title"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        autoFocus={autoFocus}
+        value={value}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+        style={styles.input}
+      />
+      {countCharacters(value) > COUNTER_THRESHOLD && (
+        <View style={styles.limit}>
+          <Text role="alert" variant="caption" color="errorText" style={styles.error}>
+            {isTooLong ? `Shorten the title to ${MAX_NOTE_TITLE_LENGTH} characters.` : ''}
+          </Text>
+          <CharacterCounter text={value.trim()} maxLength={MAX_NOTE_TITLE_LENGTH} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TARGET_SIZE },
+  limit: { flexDirection: 'row', gap: spacing.md },
+  error: { flex: 1 },
+});

@@ -1,0 +1,148 @@
+import { FlashList } from '@shopify/flash-list';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  ActionMenu,
+  EmptyState,
+  ErrorState,
+  Header,
+  IconButton,
+  ListSkeleton,
+  OfflineState,
+  Screen,
+  SearchField,
+} from '@/components/common';
+import { ConversationFilter } from '@/components/notes/ConversationFilter';
+import { NoteCard } from '@/components/notes/NoteCard';
+import { spacing } from '@/constants/layout';
+import { useDeleteNote } from '@/hooks/notes/useDeleteNote';
+import { useNotesList } from '@/hooks/notes/useNotesList';
+import { useCacheStatus } from '@/hooks/useSyncStatus';
+import { useRootNavigation } from '@/navigation/navigators';
+import type { NoteSummary } from '@/types/notes';
+import { formatNoteTitle } from '@/utils/notes';
+import { formatCount } from '@/utils/text';
+
+export function NotesScreen() {
+  const navigation = useRootNavigation();
+  const list = useNotesList();
+  const deleteNote = useDeleteNote();
+  const [menuNote, setMenuNote] = useState<NoteSummary | null>(null);
+
+  const openNote = useCallback(
+    (noteId: string) => navigation.navigate('NoteEditor', { noteId }),
+    [navigation],
+  );
+  const createNote = () =>
+    navigation.navigate('NoteEditor', { conversationId: list.conversationId });
+
+  function renderContent() {
+    if (list.hasFailed) return <ErrorState onRetry={list.reload} />;
+    if (!list.notes || list.noteCount === undefined) return <ListSkeleton variant="card" />;
+    if (list.noteCount === 0) return <NoNotes onCreate={createNote} />;
+
+    return (
+      <>
+        <View style={styles.search}>
+          <SearchField
+            placeholder="Search notes"
+            value={list.searchText}
+            onChangeText={list.changeSearchText}
+          />
+        </View>
+        {list.links.length > 0 && (
+          <ConversationFilter
+            links={list.links}
+            selectedId={list.conversationId}
+            onSelect={list.selectConversation}
+          />
+        )}
+        {list.notes.length === 0 ? (
+          <EmptyState
+            illustration="search"
+            title="No matching notes"
+            message="Check the spelling, or try fewer words."
+          />
+        ) : (
+          <FlashList
+            data={list.notes}
+            keyExtractor={(note) => note.id}
+            renderItem={({ item }) => (
+              <View style={styles.item}>
+                <NoteCard note={item} onPress={openNote} onLongPress={setMenuNote} />
+              </View>
+            )}
+            // The default would keep a newly edited note scrolled out of view above the others.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            onEndReached={list.loadMore}
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          title="Notes"
+          subtitle={list.noteCount ? formatCount(list.noteCount, 'note') : undefined}
+        >
+          <IconButton icon="add" label="New note" variant="primary" onPress={createNote} />
+        </Header>
+      }
+    >
+      {renderContent()}
+      {menuNote && (
+        <ActionMenu
+          isVisible
+          title={formatNoteTitle(menuNote.title)}
+          onClose={() => setMenuNote(null)}
+          actions={[
+            { label: 'Edit', icon: 'create-outline', onPress: () => openNote(menuNote.id) },
+            {
+              label: 'Delete',
+              icon: 'trash-outline',
+              isDestructive: true,
+              onPress: () => void deleteNote({ noteId: menuNote.id }),
+            },
+          ]}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function NoNotes({ onCreate }: { onCreate: () => void }) {
+  const { cacheStatus, retry } = useCacheStatus();
+
+  switch (cacheStatus) {
+    case 'loading':
+      return <ListSkeleton variant="card" />;
+    case 'failed':
+      return <ErrorState onRetry={retry} />;
+    case 'offline':
+      return (
+        <OfflineState message="Your notes will load when you reconnect. You can write a new one now." />
+      );
+    case 'loaded':
+      return (
+        <EmptyState
+          illustration="notes"
+          title="No notes yet"
+          message="Write one here, or save a reply from your assistant."
+          action={{ label: 'Write a note', onPress: onCreate }}
+        />
+      );
+  }
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: 6 },
+  list: { paddingTop: 6, paddingBottom: spacing.xs },
+  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
