@@ -34,7 +34,7 @@ class Person(SeedModel):
     role: UserRole = UserRole.MEMBER
     requires_admin_consent: bool = False
     daily_message_counts: list[int] = Field(default_factory=list)
-    """Chat messages that the person wrote on each day, ending yesterday."""
+    """Chat messages that the person wrote on each day, ending today."""
 
     @property
     def address(self) -> str:
@@ -114,6 +114,6 @@ def build_usage_days(daily_message_counts: list[int]) -> list[UsageDay]:
             ai_draft_count=message_count // 3,
             note_count=message_count // 7,
         )
-        for days_ago, message_count in enumerate(reversed(daily_message_counts), start=1)
+        for days_ago, message_count in enumerate(reversed(daily_message_counts))
         if message_count > 0
     ]
