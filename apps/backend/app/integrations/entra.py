@@ -71,7 +71,7 @@ class EntraClient:
             nonce=nonce,
             code_challenge=create_s256_code_challenge(code_verifier),
             code_challenge_method="S256",
-            response_mode="query",
+            response_mode="form_post",
             login_hint=login_hint,
             # Entra ID does not accept select_account together with login_hint.
             prompt=None if login_hint else "select_account",

@@ -78,7 +78,7 @@ class MailConsentClient:
                 redirect_uri=f"{self._settings.public_url}{CALLBACK_PATH}",
                 state=state,
                 login_hint=login_hint,
-                response_mode="query",
+                response_mode="form_post",
             ),
         )
         return AuthorizationRequest(url=flow["auth_uri"], secrets=flow)

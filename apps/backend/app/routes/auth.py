@@ -1,7 +1,7 @@
 from http import HTTPStatus
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Request, Response
+from fastapi import APIRouter, Form, Request, Response
 from fastapi.responses import HTMLResponse, RedirectResponse
 
 from app.integrations.entra import CALLBACK_PATH
@@ -9,7 +9,7 @@ from app.integrations.mail_consent import ADMIN_CONSENT_PATH
 from app.routes.dependencies import Context, CurrentAuthentication
 from app.schemas.auth import (
     AuthorizationCompletion,
-    MicrosoftRedirectQuery,
+    MicrosoftResponse,
     SignInLink,
     SignInResult,
     SignInStart,
@@ -47,11 +47,11 @@ async def sign_out(context: Context, authentication: CurrentAuthentication) -> N
     await sign_in.sign_out(context, authentication)
 
 
-@router.get(CALLBACK_PATH, status_code=HTTPStatus.SEE_OTHER, response_class=RedirectResponse)
-async def receive_microsoft_redirect(
-    context: Context, query: Annotated[MicrosoftRedirectQuery, Query()]
+@router.post(CALLBACK_PATH, status_code=HTTPStatus.SEE_OTHER, response_class=RedirectResponse)
+async def receive_microsoft_response(
+    context: Context, form: Annotated[MicrosoftResponse, Form()]
 ) -> Response:
-    app_url = await store_provider_response(context, query)
+    app_url = await store_provider_response(context, form)
     if app_url is None:
         return _render_notice(EXPIRED_LINK_NOTICE, HTTPStatus.BAD_REQUEST)
     return RedirectResponse(app_url, HTTPStatus.SEE_OTHER)

@@ -18,7 +18,7 @@ class AuthorizationCompletion(RequestModel):
     code_verifier: str = Field(pattern=r"^[A-Za-z0-9._~-]{43,128}$")
 
 
-class MicrosoftRedirectQuery(RequestModel):
+class MicrosoftResponse(RequestModel):
     state: str | None = None
     code: str | None = None
     error: str | None = None

@@ -89,7 +89,7 @@ def _build_user_filter(viewer: User, is_organization_view: bool) -> ColumnElemen
 
 async def _sum_usage_by_day(session: AsyncSession, user_filter: ColumnElement[bool]) -> list[DayTotals]:
     rows = await session.exec(
-        select(DailyUsage.local_date, CONVERSATION_SUM, MESSAGE_SUM, USER_MESSAGE_SUM)
+        select(col(DailyUsage.local_date), CONVERSATION_SUM, MESSAGE_SUM, USER_MESSAGE_SUM)
         .join(User)
         .where(user_filter)
         .group_by(col(DailyUsage.local_date))
@@ -102,7 +102,7 @@ async def _count_events_by_user(
 ) -> defaultdict[UUID, EventCounts]:
     this_week_count = func.count().filter(col(ActivityEvent.at) >= week_start)
     rows = await session.exec(
-        select(ActivityEvent.user_id, ActivityEvent.type, this_week_count, func.count())
+        select(col(ActivityEvent.user_id), col(ActivityEvent.type), this_week_count, func.count())
         .join(User)
         .where(user_filter)
         .group_by(col(ActivityEvent.user_id), col(ActivityEvent.type))

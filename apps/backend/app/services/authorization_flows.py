@@ -1,6 +1,6 @@
 """The browser round trip that sign-in and mail consent share.
 
-Entra ID redirects to the server, which keeps the response and redirects to the app with a single-use code.
+Entra ID posts its response to the server, which keeps it and redirects to the app with a single-use code.
 The response is redeemed only after the app has presented that code with its PKCE verifier.
 """
 
@@ -20,7 +20,7 @@ from app.errors import AppError
 from app.integrations.entra import AuthorizationRequest
 from app.integrations.entra_errors import AuthorizationExpiredError
 from app.models.authorization_flows import AuthorizationFlow
-from app.schemas.auth import AuthorizationCompletion, AuthorizationStart, MicrosoftRedirectQuery
+from app.schemas.auth import AuthorizationCompletion, AuthorizationStart, MicrosoftResponse
 
 FLOW_LIFETIME = timedelta(minutes=15)
 CODE_LIFETIME = timedelta(minutes=2)
@@ -58,7 +58,7 @@ async def start_flow(
     return request.url
 
 
-async def store_provider_response(context: AppContext, response: MicrosoftRedirectQuery) -> str | None:
+async def store_provider_response(context: AppContext, response: MicrosoftResponse) -> str | None:
     """Return the app's redirect URL with a new code, or None for an unknown, expired or used `state`."""
     if not (response.code or response.error):
         return None

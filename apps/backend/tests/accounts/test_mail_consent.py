@@ -72,11 +72,11 @@ async def test_admin_consent_link_unblocks_the_member(unconnected_member, anonym
 )
 async def test_administrator_sees_the_outcome(member, anonymous_client, decision, expected_title):
     admin_consent_url = await get_admin_consent_url(member)
-    result_url = await submit_authorization(
+    result_request = await submit_authorization(
         anonymous_client, admin_consent_url, "it@contoso.example", decision
     )
 
-    response = await anonymous_client.get(result_url)
+    response = await anonymous_client.send(result_request)
 
     assert expected_title in response.text
 

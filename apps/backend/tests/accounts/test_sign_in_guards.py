@@ -1,7 +1,7 @@
 from datetime import timedelta
 from secrets import token_urlsafe
+from urllib.parse import parse_qsl
 
-import httpx
 import pytest
 
 from dev.flows import run_authorization, submit_authorization
@@ -15,7 +15,7 @@ from tests.accounts.helpers import (
 )
 
 
-async def get_callback_url(anonymous_client, email):
+async def get_callback_request(anonymous_client, email):
     start = (await anonymous_client.post("/auth/start", json=build_start_body())).json()
     return await submit_authorization(anonymous_client, start["authorizationUrl"], email)
 
@@ -116,28 +116,29 @@ async def test_redirect_outside_the_allow_list_is_refused(anonymous_client, redi
 
 
 async def test_replayed_state_gets_no_code(member, anonymous_client):
-    callback_url = await get_callback_url(anonymous_client, member.email)
-    await anonymous_client.get(callback_url)
+    callback_request = await get_callback_request(anonymous_client, member.email)
+    await anonymous_client.send(callback_request)
 
-    response = await anonymous_client.get(callback_url)
+    response = await anonymous_client.send(callback_request)
 
     assert (response.status_code, response.headers.get("Location")) == (400, None)
 
 
 @pytest.mark.parametrize("state", ["unknown", "nul\x00", ""])
 async def test_unknown_state_gets_no_code(member, anonymous_client, state):
-    callback_url = httpx.URL(await get_callback_url(anonymous_client, member.email))
+    callback_request = await get_callback_request(anonymous_client, member.email)
+    form = dict(parse_qsl(callback_request.read().decode())) | {"state": state}
 
-    response = await anonymous_client.get(callback_url.copy_set_param("state", state))
+    response = await anonymous_client.post(callback_request.url, data=form)
 
     assert (response.status_code, response.headers.get("Location")) == (400, None)
 
 
 async def test_state_expires_after_fifteen_minutes(member, anonymous_client, time_machine):
-    callback_url = await get_callback_url(anonymous_client, member.email)
+    callback_request = await get_callback_request(anonymous_client, member.email)
     advance_clock(time_machine, timedelta(minutes=16))
 
-    response = await anonymous_client.get(callback_url)
+    response = await anonymous_client.send(callback_request)
 
     assert response.status_code == 400
 
