@@ -21,6 +21,10 @@ export async function listCorrespondents(reader: Reader): Promise<Correspondents
     .limit(MAX_MESSAGE_COUNT);
   return rows.map((row) => {
     const [folder, name, address, to, cc] = JSON.parse(row.fields) as ExtractedFields;
-    return { isSent: folder === 'sentitems', sender: { name, address }, recipients: [...to, ...cc] };
+    return {
+      isSent: folder === 'sentitems',
+      sender: { name, address },
+      recipients: [...to, ...cc],
+    };
   });
 }

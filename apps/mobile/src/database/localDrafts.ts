@@ -29,7 +29,10 @@ export function listEditableDrafts(reader: Reader): Promise<LocalDraft[]> {
 
 /** The drafts that are sent or discarded, and those whose awaited attempt failed or was held. */
 export function listSettledDrafts(reader: Reader): Promise<SettledDraft[]> {
-  const isAwaitedAttempt = eq(localDrafts.awaitedAttempt, sql`json_extract(${drafts.record}, '$.attempt')`);
+  const isAwaitedAttempt = eq(
+    localDrafts.awaitedAttempt,
+    sql`json_extract(${drafts.record}, '$.attempt')`,
+  );
   return reader
     .select({ localDraft: localDrafts, status: drafts.status })
     .from(localDrafts)
@@ -42,7 +45,10 @@ export function listSettledDrafts(reader: Reader): Promise<SettledDraft[]> {
     );
 }
 
-export async function saveLocalDraft(transaction: Transaction, content: DraftContent): Promise<void> {
+export async function saveLocalDraft(
+  transaction: Transaction,
+  content: DraftContent,
+): Promise<void> {
   const fields = { content, updatedAt: Date.now() };
   await transaction
     .insert(localDrafts)

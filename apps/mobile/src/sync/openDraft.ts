@@ -3,24 +3,10 @@ import { getEmail } from '@/database/emails';
 import type { Reader } from '@/database/localDatabase';
 import { getLocalDraft, listEditableDrafts } from '@/database/localDrafts';
 import { getProfile } from '@/database/profiles';
-import type { ComposeParams, DraftContent } from '@/types/compose';
-import type { EmailItem } from '@/types/feed';
+import type { ComposeParams, DraftContent, OpenedDraft } from '@/types/compose';
 import { createDraftContent } from '@/utils/compose/draftContent';
 
 import { getDraftContent } from './outgoingDrafts';
-
-export type OpenedDraft =
-  | {
-      status: 'editable';
-      content: DraftContent;
-      original: EmailItem | null;
-      userAddress: string;
-      /** False until a new draft is first saved. */
-      isStored: boolean;
-      /** The server has an earlier attempt, so the draft is listed in the Outbox. */
-      isInOutbox: boolean;
-    }
-  | { status: 'sent' | 'outgoing' | 'originalMissing' };
 
 export interface OpenDraftOptions extends ComposeParams {
   /** The id that a new draft gets, unless `draftId` is given. */

@@ -1,5 +1,7 @@
 import type { LocalFile } from '@/platform/types';
 
+import type { EmailItem } from './feed';
+
 export interface Recipient {
   name: string;
   address: string;
@@ -47,6 +49,19 @@ export interface DraftContent {
   excludedAttachmentIds: string[];
   aiAssisted: boolean;
 }
+
+export interface EditableDraft {
+  status: 'editable';
+  content: DraftContent;
+  original: EmailItem | null;
+  userAddress: string;
+  /** False for a draft that was created just now. */
+  isStored: boolean;
+  /** The server has an earlier attempt, so the draft is listed in the Outbox. */
+  isInOutbox: boolean;
+}
+
+export type OpenedDraft = EditableDraft | { status: 'sent' | 'outgoing' | 'originalMissing' };
 
 /** A draft that the user tapped Send on, until the server reports it as sent. */
 export interface OutgoingDraft {

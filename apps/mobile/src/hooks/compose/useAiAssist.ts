@@ -88,7 +88,7 @@ export function useAiAssist({ content, params, updateContent, setEditorHtml }: A
     dismiss,
     submitInstruction: (instruction: string) => revise({ instruction }),
     applyTone: (tone: AiTone) => revise({ tone }),
-    regenerate: () => startRequest({ ...(latestRequest.current ?? buildAiDraftRequest(content)) }),
+    regenerate: () => startRequest({ ...buildAiDraftRequest(content), ...latestRequest.current }),
     /** Returns the content with the suggestion in it. */
     accept(): DraftContent {
       const { suggestion } = state;

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useToast } from '@/hooks/useToast';
+import { useRootNavigation } from '@/navigation/navigators';
 import { composeApi } from '@/store/composeApi';
 import { UNDO_WINDOW_MS } from '@/store/toasts';
 import type { DraftContent } from '@/types/compose';
@@ -10,7 +11,8 @@ import type { DraftContent } from '@/types/compose';
 const { cancelSend, discardDraft, queueSend } = composeApi.endpoints;
 
 /** The actions still work after the calling screen has closed, as a toast's must. */
-export function useDraftActions(openCompose: (draftId: string) => void) {
+export function useDraftActions() {
+  const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { showToast } = useToast();
@@ -22,7 +24,7 @@ export function useDraftActions(openCompose: (draftId: string) => void) {
 
     async function editDraft(draftId: string): Promise<void> {
       const { data: isCanceled } = await dispatch(cancelSend.initiate(draftId));
-      if (isCanceled) openCompose(draftId);
+      if (isCanceled) navigation.push('Compose', { draftId });
       else if (isCanceled === false) reportTooLate();
     }
 
@@ -48,5 +50,5 @@ export function useDraftActions(openCompose: (draftId: string) => void) {
         if (isDiscarded === false) reportTooLate();
       },
     };
-  }, [dispatch, isOnline, openCompose, showToast]);
+  }, [dispatch, isOnline, navigation, showToast]);
 }

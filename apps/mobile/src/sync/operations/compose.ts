@@ -59,7 +59,10 @@ export const sendDraftOperation: Operation<SendPayload, Draft> = {
   async send(context, { request, queuedAt, wasQueuedOffline, lastSeenEmailId }) {
     const isDelayed = wasQueuedOffline || Date.now() - queuedAt > MAX_PROMPT_SEND_DELAY_MS;
     await uploadAttachments(context, request.id);
-    return postSend(context.http, { ...request, lastSeenEmailId: isDelayed ? lastSeenEmailId : null });
+    return postSend(context.http, {
+      ...request,
+      lastSeenEmailId: isDelayed ? lastSeenEmailId : null,
+    });
   },
   getServerChanges: (draft) => ({ drafts: [draft] }),
 };

@@ -17,6 +17,13 @@ import {
 } from './recipients';
 import { getForwardSubject, getReplyRecipients, getReplySubject } from './replies';
 
+export const COMPOSE_TITLES: Record<ComposeMode, string> = {
+  new: 'New message',
+  reply: 'Reply',
+  replyAll: 'Reply all',
+  forward: 'Forward',
+};
+
 function createEmptyContent(id: string): DraftContent {
   return {
     id,
