@@ -11,7 +11,7 @@ import { useStoredValue } from './useStoredValue';
 export const IsAppCoveredContext = createContext(false);
 
 export function useAppLock() {
-  const { biometrics } = usePlatform();
+  const { biometrics, screenPrivacy } = usePlatform();
   const isSignedIn = useAppSelector((state) => state.authentication.status === 'signedIn');
   const setting = useStoredValue(IS_APP_LOCK_ENABLED);
   const [appState, setAppState] = useState(AppState.currentState);
@@ -53,6 +53,11 @@ export function useAppLock() {
     return () => subscription.remove();
   }, []);
 
+  // Android takes its app switcher picture before a cover can render.
+  useEffect(() => {
+    void screenPrivacy.setEnabled(isEnabled);
+  }, [screenPrivacy, isEnabled]);
+
   const promptForUnlock = useEffectEvent(unlock);
   const shouldPrompt = isLocked && !isOutOfView && !hasPrompted;
   useEffect(() => {
@@ -60,7 +65,6 @@ export function useAppLock() {
   }, [shouldPrompt]);
 
   return {
-    isEnabled,
     isLocked,
     isCovered: isSettingUnknown || isLocked || (isEnabled && isOutOfView),
     unlock,

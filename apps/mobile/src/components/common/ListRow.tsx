@@ -55,7 +55,13 @@ export function ListRow({
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    return (
+      <View role="group" aria-label={title} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
 
   return (
     <Touchable aria-label={accessibilityLabel} onPress={() => onPress()} style={styles.row}>

@@ -3,7 +3,9 @@ import { Header, ListGroup, ListRow, Screen } from '@/components/common';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { AppLockRow } from '@/components/settings/AppLockRow';
 import { MailConnectionRow } from '@/components/settings/MailConnectionRow';
+import { NotificationsRow } from '@/components/settings/NotificationsRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
+import { SenderRulesRow } from '@/components/settings/SenderRulesRow';
 import { TeamRow } from '@/components/settings/TeamRow';
 import { useProfile } from '@/hooks/useAccount';
 import { useRootNavigation } from '@/navigation/navigators';
@@ -17,9 +19,16 @@ export function SettingsScreen() {
       {profile && <ProfileCard profile={profile} />}
       <ListGroup>
         <MailConnectionRow onPress={() => navigation.navigate('MailConnect')} />
+        <SenderRulesRow onPress={() => navigation.navigate('SenderRules')} />
+        <ListRow
+          icon="create-outline"
+          title="Signature"
+          onPress={() => navigation.navigate('Signature')}
+        />
       </ListGroup>
       <ListGroup>
         <AppLockRow />
+        <NotificationsRow />
         <AppearanceRow />
       </ListGroup>
       <ListGroup>
