@@ -9,5 +9,10 @@ def build_engine_url(database_url: str) -> URL:
 
 def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
     return create_async_engine(
-        build_engine_url(database_url), pool_size=pool_size, max_overflow=0, hide_parameters=True
+        build_engine_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        hide_parameters=True,
+        # A prepared statement gets a generic plan that ignores the search words, and runs five times slower.
+        connect_args={"prepare_threshold": None},
     )
