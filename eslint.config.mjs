@@ -90,9 +90,10 @@ export default defineConfig([
     [...VIEW_LAYERS, 'hooks', 'store', ...DATA_LAYERS],
   ),
   {
-    // Playwright names the callback that yields a fixture `use`, which is not React's hook.
+    // Playwright names the callback that yields a fixture `use`, which is not React's hook, and
+    // requires a destructuring pattern even for a fixture without dependencies.
     files: ['apps/mobile/e2e/**'],
-    rules: { 'react-hooks/rules-of-hooks': 'off' },
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {
     files: ['apps/mobile/dev/index.ts'],

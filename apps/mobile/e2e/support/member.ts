@@ -12,6 +12,16 @@ export interface DeliveredMail {
   messageId: string;
 }
 
+interface EventOptions {
+  subject: string;
+  start: Date;
+  end: Date;
+  isAllDay?: boolean;
+  location?: string;
+  attendees?: string[];
+  joinUrl?: string;
+}
+
 /** A signed-in member with a connected mailbox, in the real backend and its fakes. */
 export class Member {
   constructor(
@@ -22,8 +32,9 @@ export class Member {
     private readonly control: APIRequestContext,
   ) {}
 
-  /** Puts a message into the fake mailbox. It reaches the server at the next sync. */
+  /** Puts a message into the fake mailbox, received at `options.date` or now. It reaches the server at the next sync. */
   async deliverMail(options: MailOptions, mailFolderId = 'inbox'): Promise<DeliveredMail> {
+    const receivedAt = new Date(options.date ?? Date.now()).toISOString();
     const messageId = `<${randomUUID()}@mail.example>`;
     const message = new MailComposer({
       from: 'Maya Okafor <maya@partner.example>',
@@ -32,7 +43,7 @@ export class Member {
       ...options,
     });
     const response = await this.control.post(`/control/mailboxes/${this.email}/messages`, {
-      params: { mailFolderId },
+      params: { mailFolderId, receivedAt },
       headers: { 'Content-Type': 'message/rfc822' },
       data: await message.compile().build(),
     });
@@ -59,6 +70,16 @@ export class Member {
     const response = await this.control.get(`/control/mailboxes/${this.email}/deliveries`);
     const { items } = (await response.json()) as { items: { rawMime: string }[] };
     return items.map((item) => item.rawMime);
+  }
+
+  async changeInOutlook(emailId: string, change: { isRead?: boolean; mailFolderId?: string }) {
+    const path = `/control/mailboxes/${this.email}/messages/${encodeURIComponent(emailId)}`;
+    await expect(await this.control.patch(path, { data: change })).toBeOK();
+  }
+
+  async addEvent(event: EventOptions): Promise<void> {
+    const path = `/control/mailboxes/${this.email}/events`;
+    await expect(await this.control.post(path, { data: event })).toBeOK();
   }
 
   async armFault(fault: string, failureCount = 1): Promise<void> {

@@ -17,7 +17,10 @@ export async function storeEmailBody(
   record: EmailBody,
 ): Promise<void> {
   if ((await transaction.$count(emails, eq(emails.id, emailId))) === 0) return;
-  await transaction.insert(emailBodies).values({ id: emailId, record }).onConflictDoUpdate({ target: emailBodies.id, set: { record } });
+  await transaction
+    .insert(emailBodies)
+    .values({ id: emailId, record })
+    .onConflictDoUpdate({ target: emailBodies.id, set: { record } });
 }
 
 export async function deleteEmailBodies(transaction: Transaction, ids: string[]): Promise<void> {

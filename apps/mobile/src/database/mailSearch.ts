@@ -1,28 +1,27 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
-import { deburr, uniq, uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 
 import type { EmailItem } from '@/types/feed';
 import type { ThreadListItem } from '@/types/mail';
 import { createEmailPreview } from '@/utils/mail/threads';
+import { foldSearchText, splitSearchTerms } from '@/utils/searchText';
 
 import type { Reader } from './localDatabase';
 import { emails, threads } from './schema/mail';
 import type { ThreadPage } from './threads';
-
-function splitWords(text: string): string[] {
-  return uniq(deburr(text).toLowerCase().replace(/[‘’]/g, "'").split(/\s+/)).filter(Boolean);
-}
 
 export function buildEmailSearchText(email: EmailItem): string {
   const fields = [
     email.fromName,
     email.from,
     email.subject,
-    ...(email.folder === 'sentitems' ? email.to.flatMap(({ name, address }) => [name, address]) : []),
+    ...(email.folder === 'sentitems'
+      ? email.to.flatMap(({ name, address }) => [name, address])
+      : []),
     ...email.attachments.map((attachment) => attachment.name),
     email.uniqueBodyText,
   ];
-  return splitWords(fields.join(' ')).join(' ');
+  return uniq(foldSearchText(fields.join(' ')).split(/\s+/)).join(' ');
 }
 
 /** Finds messages that contain every word of `query`, and returns the newest of each thread. */
@@ -30,7 +29,9 @@ export async function searchThreads(
   reader: Reader,
   { query, limit }: { query: string; limit: number },
 ): Promise<ThreadPage> {
-  const matches = splitWords(query).map((word) => sql`instr(${emails.searchText}, ${word}) > 0`);
+  const matches = splitSearchTerms(query).map(
+    (word) => sql`instr(${emails.searchText}, ${word}) > 0`,
+  );
   if (matches.length === 0) return { threads: [], hasMore: false };
 
   const rows = await reader

@@ -6,10 +6,13 @@ import { defineCachedTable } from './cachedTable';
 import type { Reader } from './localDatabase';
 import { threadSummaries } from './schema/mail';
 
-export const cachedThreadSummaries = defineCachedTable(threadSummaries, (record: ThreadSummary) => ({
-  id: record.id,
-  record,
-}));
+export const cachedThreadSummaries = defineCachedTable(
+  threadSummaries,
+  (record: ThreadSummary) => ({
+    id: record.id,
+    record,
+  }),
+);
 
 export async function getThreadSummary(
   reader: Reader,

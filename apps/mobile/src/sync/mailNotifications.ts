@@ -57,7 +57,9 @@ export async function syncWithNotifications(
   const isEnabled = await getStoredValue(reader, ARE_NOTIFICATIONS_ENABLED);
   if (!isEnabled || !(await getStoredValue(reader, IS_CACHE_LOADED))) return synchronize();
 
-  const knownEmailIds = new Set((await listUnreadThreads(reader)).map(({ shown }) => shown.emailId));
+  const knownEmailIds = new Set(
+    (await listUnreadThreads(reader)).map(({ shown }) => shown.emailId),
+  );
   try {
     await synchronize();
     await waitForTriage(reader, sync.pull);
@@ -67,6 +69,10 @@ export async function syncWithNotifications(
       ({ shown }) => !knownEmailIds.has(shown.emailId),
     );
     const isLocked = await getStoredValue(reader, IS_APP_LOCK_ENABLED);
-    await Promise.all(buildNotifications(newThreads, isLocked).map((notification) => platform.notifications.show(notification)));
+    await Promise.all(
+      buildNotifications(newThreads, isLocked).map((notification) =>
+        platform.notifications.show(notification),
+      ),
+    );
   }
 }

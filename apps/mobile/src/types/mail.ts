@@ -4,7 +4,10 @@ import type { EmailItem } from './feed';
 export type Triage = EmailItem['triage'];
 export type TriageGroup = Exclude<Triage, 'pending'>;
 export type EmailAttachment = EmailItem['attachments'][number];
-export type EmailBody = Pick<Schemas['EmailDetail'], 'bodyHtml' | 'quotedHtml' | 'hasRemoteImages' | 'isComplete'>;
+export type EmailBody = Pick<
+  Schemas['EmailDetail'],
+  'bodyHtml' | 'quotedHtml' | 'hasRemoteImages' | 'isComplete'
+>;
 export type EmailFields = Partial<Pick<EmailItem, 'isRead' | 'handled' | 'snoozedUntil'>> & {
   triage?: TriageGroup;
 };

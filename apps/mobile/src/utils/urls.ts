@@ -18,3 +18,15 @@ export function parseLinkInput(input: string): string | null {
   }
   return HOST_PATTERN.test(text) ? `https://${text}` : null;
 }
+
+/** Reads the recipients and subject only, so that a link cannot add a hidden Bcc. */
+export function parseMailtoUrl(url: string): { to: string[]; subject: string } | null {
+  const [, recipients, query] = /^mailto:([^?]*)\??(.*)$/i.exec(url) ?? [];
+  if (recipients === undefined) return null;
+  // Unlike in a form, a plus sign in a mailto URL is literal.
+  const fields = new URLSearchParams(`to=${recipients}&${query}`.replaceAll('+', '%2B'));
+  return {
+    to: (fields.get('to') ?? '').split(',').filter(Boolean),
+    subject: fields.get('subject') ?? '',
+  };
+}

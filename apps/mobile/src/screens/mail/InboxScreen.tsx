@@ -1,9 +1,110 @@
-import { Header, ListSkeleton, Screen } from '@/components/common';
+import { useCallback, useState } from 'react';
+import { RefreshControl, StyleSheet, View } from 'react-native';
+
+import { MailConnectionBanner } from '@/components/account/MailConnectionBanner';
+import { MailConnectPrompt } from '@/components/account/MailConnectPrompt';
+import { ErrorState, Header, IconButton, ListSkeleton, Screen } from '@/components/common';
+import { OutboxBanner } from '@/components/compose/OutboxBanner';
+import { CacheFallback } from '@/components/mail/CacheFallback';
+import { InboxEmptyState } from '@/components/mail/InboxEmptyState';
+import { InboxHeader } from '@/components/mail/InboxHeader';
+import { InboxSegments } from '@/components/mail/InboxSegments';
+import { SelectionBar } from '@/components/mail/SelectionBar';
+import { SenderRuleOffer, type ThreadMove } from '@/components/mail/SenderRuleOffer';
+import { ThreadList } from '@/components/mail/ThreadList';
+import { TodayStrip } from '@/components/mail/TodayStrip';
+import { spacing } from '@/constants/layout';
+import { useMailRefresh } from '@/hooks/mail/useMailRefresh';
+import { useThreadList } from '@/hooks/mail/useThreadList';
+import { useThreadSelection } from '@/hooks/mail/useThreadSelection';
+import { useMailConnectionStatus } from '@/hooks/useAccount';
+import { useTheme } from '@/hooks/useTheme';
+import type { InboxSegment, Thread, TriageGroup } from '@/types/mail';
 
 export function InboxScreen() {
+  const { colors } = useTheme();
+  const [segment, setSegment] = useState<InboxSegment>('needs_action');
+  const [lastMove, setLastMove] = useState<ThreadMove | null>(null);
+  const connectionStatus = useMailConnectionStatus();
+  const { isRefreshing, refresh } = useMailRefresh();
+  const { page, isError, retry, loadMore } = useThreadList(segment);
+  const selection = useThreadSelection(page?.threads ?? []);
+  const recordMove = useCallback(
+    (thread: Thread, group: TriageGroup) => setLastMove({ threadId: thread.id, group }),
+    [],
+  );
+
+  function changeSegment(nextSegment: InboxSegment) {
+    selection.stopSelecting();
+    setLastMove(null);
+    setSegment(nextSegment);
+  }
+
+  if (connectionStatus === 'none') {
+    return (
+      <Screen header={<Header title="Inbox" />}>
+        <MailConnectPrompt />
+      </Screen>
+    );
+  }
+
+  const header = selection.selectedIds ? (
+    <Header title={`${selection.selectedThreads.length} selected`} subtitle="Tap threads to select">
+      <IconButton
+        icon="close"
+        label="Stop selecting"
+        variant="filled"
+        onPress={selection.stopSelecting}
+      />
+    </Header>
+  ) : (
+    <InboxHeader
+      isRefreshing={isRefreshing}
+      onRefresh={refresh}
+      onSelect={selection.startSelecting}
+    />
+  );
+  const footer = selection.selectedIds && (
+    <SelectionBar threads={selection.selectedThreads} onFinished={selection.stopSelecting} />
+  );
+
   return (
-    <Screen header={<Header title="Inbox" />}>
-      <ListSkeleton variant="avatar" />
+    <Screen header={header} footer={footer}>
+      <MailConnectionBanner />
+      <OutboxBanner />
+      <View style={styles.controls}>
+        {connectionStatus && <TodayStrip />}
+        <InboxSegments segment={segment} onChange={changeSegment} />
+        {lastMove && <SenderRuleOffer move={lastMove} onDismiss={() => setLastMove(null)} />}
+      </View>
+      {!page && (isError ? <ErrorState onRetry={retry} /> : <ListSkeleton variant="avatar" />)}
+      {page && (
+        <ThreadList
+          threads={page.threads}
+          list={page.list}
+          selectedIds={selection.selectedIds}
+          emptyState={
+            <CacheFallback>
+              <InboxEmptyState list={page.list} />
+            </CacheFallback>
+          }
+          refreshControl={
+            <RefreshControl
+              refreshing={isRefreshing}
+              onRefresh={refresh}
+              tintColor={colors.mutedText}
+              colors={[colors.primary]}
+            />
+          }
+          onToggle={selection.toggleThread}
+          onMoved={recordMove}
+          onEndReached={loadMore}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+});

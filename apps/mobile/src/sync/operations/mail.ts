@@ -24,7 +24,12 @@ export const updateEmailsOperation: Operation<EmailUpdate, EmailItem[]> = {
   describe: ({ emailIds }) => `Update ${formatCount(emailIds.length, 'message')}`,
   getEntityKeys: ({ emailIds }) => emailIds.map((id) => `email:${id}`),
   getLocalChanges: ({ emailIds, fields }) =>
-    emailIds.map((id) => ({ resource: 'emails', id, type: 'update', fields: predictFields(fields) })),
+    emailIds.map((id) => ({
+      resource: 'emails',
+      id,
+      type: 'update',
+      fields: predictFields(fields),
+    })),
   async send({ http }, { emailIds, fields }) {
     const emails: EmailItem[] = [];
     for (const batchIds of chunk(emailIds, MAX_IDS_PER_REQUEST)) {

@@ -17,11 +17,7 @@ const EVENING_HOUR = 18;
 const LATER_TODAY_HOURS = 3;
 
 export type SnoozePresetLabel =
-  | 'Later today'
-  | 'This evening'
-  | 'Tomorrow'
-  | 'This weekend'
-  | 'Next week';
+  'Later today' | 'This evening' | 'Tomorrow' | 'This weekend' | 'Next week';
 
 export interface SnoozePreset {
   label: SnoozePresetLabel;
@@ -47,7 +43,8 @@ export function listSnoozePresets(now: Date): SnoozePreset[] {
     presets.push({ label: 'This evening', until: setHours(startOfDay(now), EVENING_HOUR) });
   }
   presets.push({ label: 'Tomorrow', until: getTomorrowMorning(now) });
-  if (!isWeekend(now)) presets.push({ label: 'This weekend', until: getMorning(nextSaturday(now)) });
+  if (!isWeekend(now))
+    presets.push({ label: 'This weekend', until: getMorning(nextSaturday(now)) });
   presets.push({ label: 'Next week', until: getMorning(nextMonday(now)) });
   return uniqBy(presets, (preset) => preset.until.getTime());
 }

@@ -41,7 +41,12 @@ export function createEmailPreview(email: EmailItem): EmailPreview {
 }
 
 function findEarliest(timestamps: (string | null)[]): string | null {
-  return minBy(timestamps.filter((timestamp) => timestamp !== null), Date.parse) ?? null;
+  return (
+    minBy(
+      timestamps.filter((timestamp) => timestamp !== null),
+      Date.parse,
+    ) ?? null
+  );
 }
 
 /** `emails` are the messages of one thread, oldest first. Returns null if there are none. */
@@ -108,4 +113,8 @@ export function findTriagedEmail(thread: Thread, emails: EmailItem[]): EmailItem
   return emails.findLast((email) =>
     thread.triage ? isOpenEmail(email) && email.triage === thread.triage : !isSentEmail(email),
   );
+}
+
+export function getReplyEmailId({ latestReceived, latest }: Thread): string {
+  return (latestReceived ?? latest).emailId;
 }

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Screen, Text } from '@/components/common';
+import { SenderRuleOffer } from '@/components/mail/SenderRuleOffer';
+import { spacing } from '@/constants/layout';
+import { useMarkReadOnView } from '@/hooks/mail/useThread';
+import type { EmailItem } from '@/types/feed';
+import type { Thread, TriageGroup } from '@/types/mail';
+import { isWaiting } from '@/utils/mail/threads';
+
+import { MessageList } from './MessageList';
+import { ThreadFooter } from './ThreadFooter';
+import { ThreadHeader } from './ThreadHeader';
+import { TriageCard } from './TriageCard';
+import { WaitingCard } from './WaitingCard';
+
+interface ThreadViewProps {
+  thread: Thread;
+  emails: EmailItem[];
+  /** Called after Done or Snooze has removed the thread from its list. */
+  onCleared: () => void;
+}
+
+export function ThreadView({ thread, emails, onCleared }: ThreadViewProps) {
+  const [movedGroup, setMovedGroup] = useState<TriageGroup | null>(null);
+  useMarkReadOnView(thread);
+
+  return (
+    <Screen
+      isScrollable
+      header={<ThreadHeader thread={thread} onMoved={setMovedGroup} onCleared={onCleared} />}
+      footer={<ThreadFooter thread={thread} emails={emails} onCleared={onCleared} />}
+    >
+      <Text role="heading" variant="subject" selectable style={styles.subject}>
+        {thread.subject}
+      </Text>
+      {isWaiting(thread) && <WaitingCard thread={thread} />}
+      <TriageCard thread={thread} emails={emails} />
+      {movedGroup && (
+        <SenderRuleOffer
+          move={{ threadId: thread.id, group: movedGroup }}
+          onDismiss={() => setMovedGroup(null)}
+        />
+      )}
+      <MessageList emails={emails} unreadEmailIds={thread.unreadEmailIds} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  subject: { marginTop: spacing.sm },
+});
