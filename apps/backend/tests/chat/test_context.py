@@ -1,8 +1,11 @@
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
+from sqlmodel import update
+
 from app.ai.token_budget import estimate_tokens
 from app.clock import get_utc_now
+from app.models.emails import EmailItem
 from app.services.chat.context_writer import select_excerpt
 from tests.chat.helpers import create_memory, create_note, get_last_chat_request, list_feed_rows, script_reply
 
@@ -159,3 +162,19 @@ def test_excerpt_of_long_text_contains_matching_passage():
     text = "Filler sentence. " * 500 + "The cabling quote is 9,000 euros." + " More filler." * 500
 
     assert "cabling quote is 9,000" in select_excerpt(text, "What does cabling cost?", 200)
+
+
+async def test_mail_with_deadline_is_included_among_many_newer_open_mails(
+    chat, context, member, budget_mail, fake_model
+):
+    for index in range(15):
+        member.mailbox.deliver(subject=f"Invoice {index}", text="Can you approve the invoice?")
+    await member.sync_mail()
+    async with context.database.write() as transaction:
+        await transaction.session.exec(
+            update(EmailItem).filter_by(id=budget_mail.id).values(due_at=get_utc_now())
+        )
+
+    await chat.send_message("Hello")
+
+    assert list_block_texts(fake_model, "mail")[0] == "Can you approve the budget of 184,000 euros?"

@@ -1,13 +1,15 @@
 """Loads what a reply is based on."""
 
+import asyncio
 from dataclasses import dataclass
 from datetime import date
+from uuid import UUID
 
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
-from app.models.conversations import Message, MessageStatus
+from app.models.conversations import Conversation, Message, MessageStatus
 from app.models.emails import EmailItem
 from app.models.events import CalendarEvent
 from app.models.mail_connections import MailConnection, MailConnectionStatus
@@ -40,23 +42,48 @@ class Grounding:
 
 async def load_grounding(context: AppContext, exchange: Exchange, today: date) -> Grounding:
     user = exchange.user
-    event_id = exchange.conversation.event_id
+    meeting = await _load_meeting(context, exchange.conversation)
+    query = _build_query(exchange.message.content, meeting)
+    async with asyncio.TaskGroup() as tasks:
+        # The full-text searches take longest, so they run beside the other queries.
+        matching_emails = tasks.create_task(_find_matching_emails(context, user.id, query))
+        matching_notes = tasks.create_task(_find_matching_notes(context, user.id, query))
+        async with context.database.read() as session:
+            history = await _load_history(session, exchange.message)
+            memories = await find_relevant_memories(session, user.id, query)
+            mail_status = await session.scalar(select(MailConnection.status).filter_by(user_id=user.id))
+            events = await list_events(session, user, today)
+            needs_action_emails = await retrieval.list_needs_action_emails(session, user.id)
+            waiting_emails = await retrieval.list_waiting_emails(session, user.id)
+    return Grounding(
+        query=query,
+        history=history,
+        memories=memories,
+        is_mail_connected=mail_status not in (None, MailConnectionStatus.NONE),
+        events=events,
+        meeting=meeting,
+        matching_emails=matching_emails.result(),
+        matching_notes=matching_notes.result(),
+        needs_action_emails=needs_action_emails,
+        waiting_emails=waiting_emails,
+    )
+
+
+async def _load_meeting(context: AppContext, conversation: Conversation) -> CalendarEvent | None:
+    if conversation.event_id is None:
+        return None
     async with context.database.read() as session:
-        connection_status = await session.scalar(select(MailConnection.status).filter_by(user_id=user.id))
-        meeting = await session.get(CalendarEvent, (user.id, event_id)) if event_id else None
-        query = _build_query(exchange.message.content, meeting)
-        return Grounding(
-            query=query,
-            history=await _load_history(session, exchange.message),
-            memories=await find_relevant_memories(session, user.id, query),
-            is_mail_connected=connection_status not in (None, MailConnectionStatus.NONE),
-            events=await list_events(session, user, today),
-            meeting=meeting,
-            matching_emails=await search_emails(session, user.id, query, limit=MATCHING_EMAIL_COUNT),
-            matching_notes=await search_notes(session, user.id, query, limit=MATCHING_NOTE_COUNT),
-            needs_action_emails=await retrieval.list_needs_action_emails(session, user.id),
-            waiting_emails=await retrieval.list_waiting_emails(session, user.id),
-        )
+        return await session.get(CalendarEvent, (conversation.user_id, conversation.event_id))
+
+
+async def _find_matching_emails(context: AppContext, user_id: UUID, query: str) -> list[EmailItem]:
+    async with context.database.read() as session:
+        return await search_emails(session, user_id, query, limit=MATCHING_EMAIL_COUNT)
+
+
+async def _find_matching_notes(context: AppContext, user_id: UUID, query: str) -> list[Note]:
+    async with context.database.read() as session:
+        return await search_notes(session, user_id, query, limit=MATCHING_NOTE_COUNT)
 
 
 def _build_query(question: str, meeting: CalendarEvent | None) -> str:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, or_, select
+from sqlmodel import case, col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 from sqlmodel.sql.expression import SelectOfScalar
 
@@ -13,8 +13,8 @@ from app.models.emails import EmailItem, MailFolder
 from app.schemas.emails import MailSegment
 from app.services.mail.listing import build_segment_conditions
 
-NEEDS_ACTION_THREAD_COUNT = 10
-WAITING_THREAD_COUNT = 5
+NEEDS_ACTION_EMAIL_COUNT = 12
+WAITING_EMAIL_COUNT = 5
 THREAD_MESSAGE_COUNT = 10
 # An item that is overdue by more than this no longer ranks above new mail.
 OVERDUE_PERIOD = timedelta(days=2)
@@ -22,23 +22,20 @@ OVERDUE_PERIOD = timedelta(days=2)
 
 async def list_needs_action_emails(session: AsyncSession, user_id: UUID) -> list[EmailItem]:
     """Return one open message per thread: the nearest deadlines first, then the newest."""
-    open_emails = _select_segment(user_id, MailSegment.NEEDS_ACTION)
-    due_emails = await session.exec(
-        open_emails.where(col(EmailItem.due_at) > get_utc_now() - OVERDUE_PERIOD)
-        .order_by(col(EmailItem.due_at))
-        .limit(NEEDS_ACTION_THREAD_COUNT // 2)
+    deadline = case((col(EmailItem.due_at) > get_utc_now() - OVERDUE_PERIOD, col(EmailItem.due_at)))
+    emails = await session.exec(
+        _select_segment(user_id, MailSegment.NEEDS_ACTION)
+        .order_by(deadline.nulls_last(), col(EmailItem.received_at).desc())
+        .limit(NEEDS_ACTION_EMAIL_COUNT)
     )
-    newest_emails = await session.exec(
-        open_emails.order_by(col(EmailItem.received_at).desc()).limit(2 * NEEDS_ACTION_THREAD_COUNT)
-    )
-    return _take_first_per_thread([*due_emails, *newest_emails])[:NEEDS_ACTION_THREAD_COUNT]
+    return _take_first_per_thread(emails.all())
 
 
 async def list_waiting_emails(session: AsyncSession, user_id: UUID) -> list[EmailItem]:
     emails = await session.exec(
         _select_segment(user_id, MailSegment.WAITING)
         .order_by(col(EmailItem.follow_up_at).desc())
-        .limit(WAITING_THREAD_COUNT)
+        .limit(WAITING_EMAIL_COUNT)
     )
     return _take_first_per_thread(emails.all())
 

@@ -1,3 +1,5 @@
+from uuid import UUID
+
 from app.models.emails import EmailItem
 from app.models.notes import Note
 from app.schemas.conversations import Citation
@@ -13,16 +15,16 @@ class SourceRegistry:
 
     def __init__(self) -> None:
         self._sources_by_id: dict[str, Source] = {}
+        self._ids_by_row_id: dict[str | UUID, str] = {}
 
     def get_source_id(self, source: Source) -> str:
         """Return the id that `source` has, or will have once it is added."""
-        for source_id, known in self._sources_by_id.items():
-            if known.id == source.id:
-                return source_id
-        return f"S{len(self._sources_by_id) + 1}"
+        return self._ids_by_row_id.get(source.id, f"S{len(self._sources_by_id) + 1}")
 
     def add_source(self, source: Source) -> None:
-        self._sources_by_id[self.get_source_id(source)] = source
+        source_id = self.get_source_id(source)
+        self._sources_by_id[source_id] = source
+        self._ids_by_row_id[source.id] = source_id
 
     def find_email(self, source_id: str) -> EmailItem | None:
         source = self._sources_by_id.get(source_id)

@@ -4,7 +4,7 @@ import json
 import re
 from dataclasses import dataclass
 
-from pydantic import BaseModel, ConfigDict, JsonValue
+from pydantic import BaseModel, ConfigDict, Json, JsonValue
 from pydantic.alias_generators import to_camel
 
 TASK_PATTERN = re.compile(r"# Task: (\w+)")
@@ -26,9 +26,19 @@ def parse_blocks(text: str, kind: str) -> list[UntrustedBlock]:
     return [block for block in blocks if block.attributes["kind"] == kind]
 
 
+class RequestFunction(BaseModel):
+    # As on llama.cpp, a request fails if its history has arguments that are not JSON.
+    arguments: Json[dict[str, JsonValue]]
+
+
+class RequestToolCall(BaseModel):
+    function: RequestFunction
+
+
 class RequestMessage(BaseModel):
     role: str
     content: str | None = None
+    tool_calls: list[RequestToolCall] = []
 
 
 class ModelRequest(BaseModel):
