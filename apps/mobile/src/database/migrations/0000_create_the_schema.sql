@@ -12,20 +12,25 @@ CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
 	`updated_at` integer NOT NULL,
+	`search_text` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `conversations_by_update` ON `conversations` (`updated_at`);--> statement-breakpoint
+CREATE INDEX `conversations_by_update` ON `conversations` (`updated_at`,`id`);--> statement-breakpoint
 CREATE TABLE `memories` (
 	`id` text PRIMARY KEY NOT NULL,
-	`updated_at` integer NOT NULL,
+	`source_conversation_id` text,
+	`created_at` integer NOT NULL,
+	`search_text` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `messages` (
 	`id` text PRIMARY KEY NOT NULL,
 	`conversation_id` text NOT NULL,
+	`reply_to_id` text,
 	`created_at` integer NOT NULL,
+	`search_text` text NOT NULL,
 	`record` text NOT NULL
 );
 --> statement-breakpoint
