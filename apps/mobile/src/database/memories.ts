@@ -1,10 +1,42 @@
+import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+
 import type { Memory } from '@/types/feed';
+import type { MemoryFilter, MemoryListItem } from '@/types/memories';
+import { foldSearchText, splitSearchTerms } from '@/utils/searchText';
 
 import { defineCachedTable } from './cachedTable';
-import { memories } from './schema/assistant';
+import type { Reader } from './localDatabase';
+import { conversations, memories } from './schema/assistant';
 
 export const cachedMemories = defineCachedTable(memories, (record: Memory) => ({
   id: record.id,
-  updatedAt: Date.parse(record.updatedAt),
+  sourceConversationId: record.sourceConversationId,
+  createdAt: Date.parse(record.createdAt),
+  searchText: foldSearchText(record.fact),
   record,
 }));
+
+/** Newest first. The server's cap on memories keeps the result small. */
+export async function listMemories(
+  reader: Reader,
+  { searchText = '', ids }: MemoryFilter,
+): Promise<MemoryListItem[]> {
+  const rows = await reader
+    .select({ record: memories.record, sourceTitle: conversations.title })
+    .from(memories)
+    .leftJoin(conversations, eq(conversations.id, memories.sourceConversationId))
+    .where(
+      and(
+        ids && inArray(memories.id, ids),
+        ...splitSearchTerms(searchText).map(
+          (term) => sql`instr(${memories.searchText}, ${term}) > 0`,
+        ),
+      ),
+    )
+    .orderBy(desc(memories.createdAt), desc(memories.id));
+  return rows.map(({ record, sourceTitle }) => ({ ...record, sourceTitle }));
+}
+
+export function countMemories(reader: Reader): Promise<number> {
+  return reader.$count(memories);
+}

@@ -8,9 +8,10 @@ export const conversations = sqliteTable(
     id: text().primaryKey(),
     title: text().notNull(),
     updatedAt: integer().notNull(),
+    searchText: text().notNull(),
     record: text({ mode: 'json' }).$type<Conversation>().notNull(),
   },
-  (table) => [index('conversations_by_update').on(table.updatedAt)],
+  (table) => [index('conversations_by_update').on(table.updatedAt, table.id)],
 );
 
 export const messages = sqliteTable(
@@ -18,7 +19,10 @@ export const messages = sqliteTable(
   {
     id: text().primaryKey(),
     conversationId: text().notNull(),
+    /** Null for a message of the user. */
+    replyToId: text(),
     createdAt: integer().notNull(),
+    searchText: text().notNull(),
     record: text({ mode: 'json' }).$type<ChatMessage>().notNull(),
   },
   (table) => [index('messages_by_conversation').on(table.conversationId, table.createdAt)],
@@ -26,6 +30,8 @@ export const messages = sqliteTable(
 
 export const memories = sqliteTable('memories', {
   id: text().primaryKey(),
-  updatedAt: integer().notNull(),
+  sourceConversationId: text(),
+  createdAt: integer().notNull(),
+  searchText: text().notNull(),
   record: text({ mode: 'json' }).$type<Memory>().notNull(),
 });

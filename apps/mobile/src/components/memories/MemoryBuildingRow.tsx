@@ -1,0 +1,24 @@
+import { ListGroup, ListRow, Switch } from '@/components/common';
+import { useMemoryBuilding } from '@/hooks/memories/useMemoryBuilding';
+
+const TITLE = 'Learn from my chats';
+
+export function MemoryBuildingRow() {
+  const { isEnabled, setEnabled } = useMemoryBuilding();
+  if (isEnabled === undefined) return null;
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon={isEnabled ? 'bulb-outline' : 'pause-outline'}
+        title={TITLE}
+        subtitle={
+          isEnabled
+            ? 'Only from what you write yourself.'
+            : 'Paused. Saved memories are still used.'
+        }
+        trailing={<Switch label={TITLE} value={isEnabled} onValueChange={setEnabled} />}
+      />
+    </ListGroup>
+  );
+}
