@@ -65,7 +65,7 @@ async def get_mail_connection(context, member):
 
 @asynccontextmanager
 async def open_socket(api_url, token):
-    async with connect(f"{api_url.replace('http', 'ws', 1)}/ws") as socket:
+    async with connect(f"{api_url.replace('http', 'ws', 1)}/ws", proxy=None) as socket:
         await socket.send(json.dumps({"token": token}))
         await socket.recv()
         yield socket
@@ -84,12 +84,23 @@ async def wait_for_lock_waiters(context, waiter_count):
     await wait_until(has_waiters)
 
 
-async def run_queued_on_organization_lock(context, *requests):
-    """Let every request authenticate and queue, in order, before any of them gets the lock."""
+async def queue_on_lock(context, requests):
+    """Start each request only after the previous one waits for a lock, which fixes their order."""
     tasks = []
+    for request in requests:
+        tasks.append(asyncio.create_task(request))
+        await wait_for_lock_waiters(context, len(tasks))
+    return tasks
+
+
+async def run_queued_on_organization_lock(context, *requests):
     async with context.database.write() as transaction:
         await transaction.session.exec(select(Organization).with_for_update())
-        for request in requests:
-            tasks.append(asyncio.create_task(request))
-            await wait_for_lock_waiters(context, len(tasks))
+        tasks = await queue_on_lock(context, requests)
+    return await asyncio.gather(*tasks)
+
+
+async def run_queued_on_counter_lock(context, user_id, *requests):
+    async with context.database.write_for_user(user_id):
+        tasks = await queue_on_lock(context, requests)
     return await asyncio.gather(*tasks)

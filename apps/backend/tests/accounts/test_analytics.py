@@ -42,9 +42,8 @@ def is_skipped(wall_time):
 
 
 async def add_usage(context, member, *days):
-    async with context.database.read() as session:
-        user = await session.get_one(User, member.user_id)
-    await record_usage(context, user, list(days))
+    async with context.database.write_for_user(member.user_id) as transaction:
+        await record_usage(transaction, "UTC", list(days))
 
 
 async def get_analytics(member, **parameters):

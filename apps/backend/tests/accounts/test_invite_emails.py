@@ -62,6 +62,14 @@ async def test_delivery_is_reported(context, client, jobs, smtp_security):
     assert (await get_invite(client, invite["id"]))["deliveryStatus"] == "sent"
 
 
+async def test_internationalized_address_is_delivered(client, jobs, fakes):
+    await create_invite(client, "søren@bücher.example")
+
+    await jobs.run_pending()
+
+    assert fakes.relay_deliveries[-1].recipients == ["søren@bücher.example"]
+
+
 async def test_rejected_delivery_is_reported(client, jobs, fakes):
     fakes.faults.arm("relay_rejected", INVITEE)
     invite = await create_invite(client)
