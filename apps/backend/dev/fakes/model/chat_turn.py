@@ -6,11 +6,14 @@ from dataclasses import dataclass
 from app.ai.keywords import extract_stems
 from dev.fakes.model.exchange import ModelRequest, UntrustedBlock, parse_blocks
 
+NEEDS_ACTION = "needs action"
+WAITING = "waiting for a reply"
 QUESTION_HEADING = "## The user's message"
 MEETING_HEADING = "## The meeting that the user is preparing for"
 SENTENCE_BOUNDARY = re.compile(r"(?<=[.!?])\s+|\n")
 GREETING_PATTERN = re.compile(r"(?:hi|hello|dear|hey|olá|good \w+)\b.{0,25}[,!]$", re.IGNORECASE)
 MARKDOWN_SYNTAX_PATTERN = re.compile(r"([\\`*_\[\]<])")
+MIN_SENTENCE_LENGTH = 25
 MAX_SENTENCE_LENGTH = 220
 
 
@@ -26,6 +29,7 @@ class ChatSource:
     first_name: str
     status: str
     date: str
+    is_due: bool
     text: str
 
     def count_shared_stems(self, query: str) -> int:
@@ -34,13 +38,16 @@ class ChatSource:
 
     def select_sentence(self, query: str = "") -> str:
         """Return the sentence that best matches `query`, preferring a request."""
-        sentences = [part.strip() for part in SENTENCE_BOUNDARY.split(self.text) if part.strip()]
-        query_stems = set(extract_stems(query))
+        parts = [part.strip() for part in SENTENCE_BOUNDARY.split(self.text)]
+        sentences = [part for part in parts if part and not GREETING_PATTERN.match(part)]
+        query_stems = set(extract_stems(query)) - set(extract_stems(self.first_name))
         sentence = max(
-            (sentence for sentence in sentences if not GREETING_PATTERN.match(sentence)),
+            sentences,
             key=lambda sentence: (len(query_stems.intersection(extract_stems(sentence))), "?" in sentence),
             default=self.title,
         )
+        if len(sentence) < MIN_SENTENCE_LENGTH and sentence in sentences[1:]:
+            sentence = f"{sentences[sentences.index(sentence) - 1]} {sentence}"
         return escape_markdown(sentence[:MAX_SENTENCE_LENGTH])
 
 
@@ -54,11 +61,14 @@ class ChatTurn:
     has_tool_results: bool
 
     def list_by_status(self, status: str) -> list[ChatSource]:
-        return [source for source in self.sources if source.status == status]
+        sources = [source for source in self.sources if source.status == status]
+        return sorted(sources, key=lambda source: not source.is_due)
 
     def list_matches(self, query: str) -> list[ChatSource]:
         matches = [source for source in self.sources if source.count_shared_stems(query)]
-        return sorted(matches, key=lambda source: -source.count_shared_stems(query))
+        return sorted(
+            matches, key=lambda source: (-source.count_shared_stems(query), source.status != NEEDS_ACTION)
+        )
 
 
 def parse_chat_turn(request: ModelRequest) -> ChatTurn:
@@ -85,5 +95,6 @@ def _parse_source(block: UntrustedBlock) -> ChatSource:
         first_name=re.split(r"[ @,]", person.strip(" <"))[0],
         status=attributes.get("status", ""),
         date=attributes["date"],
+        is_due="due" in attributes,
         text=block.text,
     )

@@ -4,11 +4,16 @@ import re
 from collections.abc import Callable
 from datetime import date
 
-from dev.fakes.model.chat_turn import ChatSource, ChatTurn, escape_markdown, parse_chat_turn
+from dev.fakes.model.chat_turn import (
+    NEEDS_ACTION,
+    WAITING,
+    ChatSource,
+    ChatTurn,
+    escape_markdown,
+    parse_chat_turn,
+)
 from dev.fakes.model.exchange import FakeReply, FakeToolCall, ModelRequest, UntrustedBlock
 
-NEEDS_ACTION = "needs action"
-WAITING = "waiting for a reply"
 CLOCK_TIME_PATTERN = re.compile(r"\d\d:\d\d")
 
 
@@ -65,10 +70,10 @@ def list_owed_replies(turn: ChatTurn) -> FakeReply:
 
 def list_open_items(turn: ChatTurn) -> FakeReply:
     topic = re.sub(r"what needs me|this morning|today", "", turn.question, flags=re.IGNORECASE)
-    matches = turn.list_matches(topic)
-    open_items = [source for source in matches if source.status == NEEDS_ACTION] or turn.list_by_status(
-        NEEDS_ACTION
-    )
+    # Memories tie "the rollout" to "Lisbon", as they would for a real model.
+    matches = turn.list_matches(" ".join([topic, *turn.memories]))
+    all_open_items = turn.list_by_status(NEEDS_ACTION)
+    open_items = [source for source in all_open_items if source in matches] or all_open_items
     if not open_items:
         return FakeReply(content="Nothing needs you right now.")
     notes = [source for source in matches if not source.is_mail]
