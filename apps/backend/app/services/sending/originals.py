@@ -33,7 +33,7 @@ async def require_known_email(context: AppContext, user_id: UUID, email_id: str)
     """A message that left the Inbox counts, since it can be archived while its reply is queued."""
     key = (user_id, email_id)
     async with context.database.read() as session:
-        if not (await session.get(EmailItem, key) or await session.get(RemovedEmail, key)):
+        if await session.get(EmailItem, key) is None and await session.get(RemovedEmail, key) is None:
             raise OriginalEmailNotFoundError
 
 

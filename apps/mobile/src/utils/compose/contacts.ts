@@ -1,6 +1,5 @@
-import { deburr } from 'es-toolkit';
-
 import type { Recipient } from '@/types/compose';
+import { foldSearchText } from '@/utils/searchText';
 
 import { isValidAddress, removeDuplicateRecipients } from './recipients';
 
@@ -58,5 +57,5 @@ export function suggestContacts(
 }
 
 function splitWords(text: string, separator: RegExp): string[] {
-  return deburr(text).toLowerCase().split(separator).filter(Boolean);
+  return foldSearchText(text).split(separator).filter(Boolean);
 }
