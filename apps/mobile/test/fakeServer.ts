@@ -26,6 +26,15 @@ export function buildErrorResponse(status: number, code: string): FakeResponse {
   return { status, data: { code, message: code } };
 }
 
+/** A responder whose requests stay in flight until `resolve` is called. */
+export function createDeferredResponse() {
+  let resolve!: (response: FakeResponse) => void;
+  const response = new Promise<FakeResponse>((resolveResponse) => {
+    resolve = resolveResponse;
+  });
+  return { respond: () => response, resolve };
+}
+
 export interface FakeServer {
   requests: FakeRequest[];
   /** Answers requests whose `METHOD /path` equals or matches `route`. The latest call wins. */

@@ -1,4 +1,7 @@
+import { cleanup } from '@testing-library/react-native';
+
 import { createAppStore, type AppStore } from '@/store';
+import { localApi, serverApi } from '@/store/baseApi';
 import { startLifecycle } from '@/store/lifecycle';
 import { signIn } from '@/store/session';
 import type { Session } from '@/store/types';
@@ -31,9 +34,15 @@ async function killApp(store: AppStore): Promise<void> {
     extra.session = null;
     await session?.close();
   });
+  // Also cancels the timers that evict unused cache entries.
+  store.dispatch(localApi.util.resetApiState());
+  store.dispatch(serverApi.util.resetApiState());
 }
 
-afterEach(() => Promise.all([...runningStores].map(killApp)));
+afterEach(async () => {
+  cleanup();
+  for (const store of runningStores) await killApp(store);
+});
 
 /** Launches the real store, database and sync code on fake platform services. No one is signed in. */
 export async function launchTestApp(

@@ -5,6 +5,8 @@ import {
   useRetryWriteMutation,
 } from '@/store/syncApi';
 
+import { useDraftCounts } from './compose/useDraftLists';
+
 const EMPTY_SUMMARY: OutboxSummary = { pendingCount: 0, rejectedWrites: [] };
 
 export function useOutbox() {
@@ -19,4 +21,11 @@ export function useOutbox() {
     retryWrite: (writeId: number) => void retryWrite(writeId),
     discardWrite: (writeId: number) => void discardWrite(writeId),
   };
+}
+
+/** Everything that signing out would erase before the server has it. */
+export function useUnsentCount(): number {
+  const { pendingCount, rejectedWrites } = useOutbox();
+  const { draftCount } = useDraftCounts();
+  return pendingCount + rejectedWrites.length + draftCount;
 }

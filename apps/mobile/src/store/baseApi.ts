@@ -42,7 +42,8 @@ export function withSession<Argument, Result>(
     const { session } = api.extra as StoreExtra;
     if (!session) return { error: { code: 'signed_out', status: null } };
     try {
-      return { data: await run(session, argument) };
+      // RTK Query reports undefined as a missing result, even for an endpoint typed as void.
+      return { data: ((await run(session, argument)) ?? null) as Result };
     } catch (error) {
       if (error instanceof ApiError) return { error: createRequestFailure(error) };
       throw error;
@@ -61,7 +62,7 @@ export function withTransaction<Argument, Result>(
 
 /**
  * Defines a `localApi` query that runs again after each commit that writes to one of `tables`.
- * Unchanged rows keep their identity. `read` returns null for a missing record, never undefined.
+ * Unchanged rows keep their identity.
  */
 export function createLocalQuery<Argument, Result>(
   tables: Table[],

@@ -4,6 +4,7 @@ import { endUndoWindows } from '@/database/outbox';
 
 import { serverApi } from './baseApi';
 import { selectIsOnline } from './connectivitySlice';
+import { listenForSendOutcomes } from './sendOutcomes';
 import { showToast } from './toasts';
 import type { AppDispatch, RootState, StoreExtra } from './types';
 
@@ -56,6 +57,8 @@ export function createListeners(extra: StoreExtra) {
       if (extra.session) dispatch(showToast({ message, tone: 'error' }));
     },
   });
+
+  listenForSendOutcomes(listeners, extra);
 
   return listeners.middleware;
 }
