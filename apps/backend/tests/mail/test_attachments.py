@@ -44,7 +44,9 @@ async def test_attachments_that_sync_could_not_list_are_listed_on_opening(member
     async def list_no_attachments(graph, message_ids):
         return {}
 
-    monkeypatch.setattr("app.services.mail.page_storage.fetch_attachments_in_batches", list_no_attachments)
+    monkeypatch.setattr(
+        "app.services.mail.page_preparation.fetch_attachments_in_batches", list_no_attachments
+    )
     email_id = await create_synced_email(member, attachments=[REPORT])
 
     email = await get_email(member.client, email_id)

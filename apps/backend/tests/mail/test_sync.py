@@ -124,6 +124,16 @@ async def test_empty_replayed_partial_and_unknown_entries_then_410_lose_nothing(
     assert (email["subject"], email["uniqueBodyText"]) == ("Budget", "The total is final.")
 
 
+async def test_message_removed_on_one_page_and_restored_on_the_next_is_kept(member):
+    email_id = await create_synced_email(member)
+    removal = {"id": email_id, "@removed": {"reason": "deleted"}}
+    member.mailbox.script_delta_pages([[removal], [build_delta_entry(email_id)]])
+
+    await member.sync_mail()
+
+    assert await list_email_ids(member.client) == [email_id]
+
+
 async def test_partial_entry_after_the_complete_one_sets_the_read_state(member):
     member.mailbox.script_delta_pages([[build_delta_entry("new"), {"id": "new", "isRead": True}]])
 

@@ -1,8 +1,6 @@
-"""Downloads one folder's pages, and stores each page while the next one downloads."""
+"""Syncs one folder as a pipeline: one page is stored while the next is prepared and a third downloads."""
 
-import asyncio
-from collections.abc import AsyncGenerator
-from contextlib import aclosing
+from collections.abc import AsyncIterator
 
 import httpx
 
@@ -17,8 +15,11 @@ from app.integrations.graph.errors import (
 from app.integrations.graph.messages import PAGE_SIZE, MessagePage, fetch_message_page
 from app.models.emails import MailFolder
 from app.models.mail_sync import FolderCursor
+from app.models.users import User
 from app.services.mail.folder_cursors import advance_cursor, start_enumeration
+from app.services.mail.page_preparation import PreparedPage, prepare_page
 from app.services.mail.page_storage import store_page
+from app.services.mail.prefetching import prefetch
 from app.services.mail.sync_lease import SyncLease
 
 # One run stops here and leaves the rest to a backfill job, so that mailboxes take turns on a worker.
@@ -48,30 +49,34 @@ def _is_cursor_unusable(error: GraphError) -> bool:
 async def _store_pages(
     lease: SyncLease, graph: GraphClient, cursor: FolderCursor, *, is_backfill: bool
 ) -> bool:
-    async with aclosing(_download_pages(graph, cursor, is_backfill=is_backfill)) as pages:
-        async for page, next_cursor in pages:
-            await store_page(lease, graph, page.value, next_cursor)
-    return next_cursor.has_more
+    async with (
+        prefetch(_download_pages(graph, cursor, is_backfill=is_backfill)) as downloads,
+        prefetch(_prepare_pages(lease, graph, downloads)) as pages,
+    ):
+        async for page in pages:
+            await store_page(lease, page)
+    return page.next_cursor.has_more
 
 
 async def _download_pages(
     graph: GraphClient, cursor: FolderCursor, *, is_backfill: bool
-) -> AsyncGenerator[tuple[MessagePage, FolderCursor], None]:
-    """Yield each page with the cursor that follows it, after starting the next download."""
-    page_count = entry_count = 0
-    download = asyncio.create_task(fetch_message_page(graph, cursor.link))
-    try:
-        while True:
-            page = await download
-            cursor = advance_cursor(cursor, page)
-            page_count += 1
-            entry_count += len(page.value)
-            has_first_page = cursor.enumeration_id is not None and entry_count >= PAGE_SIZE
-            if not cursor.has_more or page_count == MAX_PAGES_PER_RUN or (has_first_page and not is_backfill):
-                yield page, cursor
-                return
-            download = asyncio.create_task(fetch_message_page(graph, cursor.link))
-            yield page, cursor
-    finally:
-        download.cancel()
-        await asyncio.gather(download, return_exceptions=True)
+) -> AsyncIterator[tuple[MessagePage, FolderCursor]]:
+    """Yield at least one page, each with the cursor that follows it."""
+    entry_count = 0
+    for _ in range(MAX_PAGES_PER_RUN):
+        page = await fetch_message_page(graph, cursor.link)
+        cursor = advance_cursor(cursor, page)
+        yield page, cursor
+        entry_count += len(page.value)
+        has_first_page = cursor.enumeration_id is not None and entry_count >= PAGE_SIZE
+        if not cursor.has_more or (has_first_page and not is_backfill):
+            return
+
+
+async def _prepare_pages(
+    lease: SyncLease, graph: GraphClient, downloads: AsyncIterator[tuple[MessagePage, FolderCursor]]
+) -> AsyncIterator[PreparedPage]:
+    async with lease.context.database.read() as session:
+        user = await session.get_one(User, lease.user_id)
+    async for page, next_cursor in downloads:
+        yield await prepare_page(lease.context, graph, user, page.value, next_cursor)

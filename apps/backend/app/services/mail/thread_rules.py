@@ -1,4 +1,4 @@
-"""What a newly stored message changes in the other messages of its thread.
+"""What a new message changes in the other messages of its thread.
 
 Folders sync concurrently and newest first, so either message of a pair can be stored first. A rule applies
 only to a pair with a new message, which lets the user undo its effect for good.
@@ -17,10 +17,11 @@ from app.services.mail.message_kinds import is_automatic_mail, is_forward, is_re
 
 
 async def apply_thread_rules(transaction: UserTransaction, new_emails: Sequence[EmailItem]) -> None:
+    """Call it before `new_emails` are stored."""
     if not new_emails:
         return
     new_ids = {email.id for email in new_emails}
-    emails = await _load_related_emails(transaction, new_emails)
+    emails = [*new_emails, *await _load_related_emails(transaction, new_emails)]
     personal_emails = [email for email in emails if not is_automatic_mail(email)]
     received_emails = [email for email in emails if email.folder is MailFolder.INBOX]
 
