@@ -1,10 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo } from 'react';
 
 import { AppLockGate } from '@/components/account/AppLockGate';
-import { ToastHost } from '@/components/common';
+import { SheetProvider, ToastHost } from '@/components/common';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { usePlatform } from '@/platform/PlatformContext';
@@ -32,9 +31,9 @@ export function AppNavigation() {
   return (
     <AppLockGate>
       <NavigationContainer linking={linking} theme={theme} onReady={hideSplashScreen}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RootNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
       <ToastHost />
     </AppLockGate>

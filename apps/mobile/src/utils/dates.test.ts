@@ -31,6 +31,7 @@ it('reads a date-only string as a local date', () => {
 
 it.each([
   [new Date(2027, 0, 11, 12, 0), 'Due 12:00'],
+  [new Date(2027, 0, 11, 23, 59), 'Due today'],
   [new Date(2027, 0, 14), 'Due Thu'],
   [new Date(2027, 1, 4), 'Due 4 Feb'],
   [new Date(2027, 0, 8), 'Was due Fri'],

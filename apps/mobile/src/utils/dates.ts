@@ -12,6 +12,8 @@ import { formatCount, formatNumber } from './text';
 /** A Date, epoch milliseconds or an ISO 8601 string. A date-only string is a local date. */
 export type DateInput = Date | number | string;
 
+/** The server gives this local time to a deadline that states only a date. */
+const DATE_ONLY_DEADLINE_TIME = '23:59';
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -59,10 +61,11 @@ export function formatDayLabel(input: DateInput, now = new Date()): string {
   return formatNearbyDate(input, now, 'EEEE');
 }
 
-/** "Due 12:00", "Due Thu" or "Due 4 Feb"; "Was due Fri" on a later day. */
+/** "Due 12:00", "Due today", "Due Thu" or "Due 4 Feb"; "Was due Fri" on a later day. */
 export function formatDeadline(input: DateInput, now = new Date()): string {
-  const isOverdue = differenceInCalendarDays(parseDate(input), now) < 0;
-  return `${isOverdue ? 'Was due' : 'Due'} ${formatListTime(input, now)}`;
+  const daysLeft = differenceInCalendarDays(parseDate(input), now);
+  if (daysLeft === 0 && formatClockTime(input) === DATE_ONLY_DEADLINE_TIME) return 'Due today';
+  return `${daysLeft < 0 ? 'Was due' : 'Due'} ${formatListTime(input, now)}`;
 }
 
 /** "just now", "5 min ago", "3 h ago" or "2 days ago". */

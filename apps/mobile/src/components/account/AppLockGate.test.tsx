@@ -1,7 +1,8 @@
+import { emitAppState } from '@test/appState';
 import { renderWithProviders } from '@test/renderWithProviders';
 import { startTestApp } from '@test/testApp';
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import type { AppStateStatus } from 'react-native';
 
 import { Dialog, Text } from '@/components/common';
 import { IS_APP_LOCK_ENABLED } from '@/constants/storedValues';
@@ -12,18 +13,8 @@ import { AppLockGate } from './AppLockGate';
 const PRIVATE_TEXT = 'Budget sign-off';
 const LOCK_TITLE = 'Clearday is locked';
 
-const appStateListeners = new Set<(state: AppStateStatus) => void>();
-
-beforeEach(() => {
-  appStateListeners.clear();
-  jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
-    appStateListeners.add(listener);
-    return { remove: () => appStateListeners.delete(listener) };
-  });
-});
-
 async function changeAppState(state: AppStateStatus) {
-  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+  await act(async () => emitAppState(state));
 }
 
 async function renderGate({

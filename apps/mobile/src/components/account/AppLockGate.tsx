@@ -22,7 +22,7 @@ export function AppLockGate({ children }: AppLockGateProps) {
   return (
     <View style={styles.fill}>
       {/* The app stays mounted, so that locking never discards unsaved text. */}
-      <View aria-hidden={isCovered} style={styles.fill}>
+      <View collapsable={false} aria-hidden={isCovered} style={styles.fill}>
         <IsAppCoveredContext value={isCovered}>{children}</IsAppCoveredContext>
       </View>
       {isCovered && <LockCover isLocked={isLocked} onUnlock={unlock} />}

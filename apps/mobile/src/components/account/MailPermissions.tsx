@@ -6,7 +6,7 @@ export function MailPermissions() {
       <ListRow
         icon="file-tray-outline"
         title="Read and update your mail"
-        subtitle="To sort the last 30 days and mark what you’ve read."
+        subtitle="To sort the last 30 days and mark mail read."
       />
       <ListRow
         icon="paper-plane-outline"

@@ -46,7 +46,7 @@ export function ProductPreview({ rowCount = rows.length }: ProductPreviewProps) 
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 3, maxHeight: 300 },
+  container: { flexGrow: 3, maxHeight: 340 },
   card: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { Button, Dialog } from '@/components/common';
 import { useSignOut } from '@/hooks/useAccount';
-import { useOutbox } from '@/hooks/useOutbox';
+import { useUnsentCount } from '@/hooks/useOutbox';
 import { formatCount } from '@/utils/text';
 
 interface SignOutButtonProps {
@@ -11,7 +11,7 @@ interface SignOutButtonProps {
 
 export function SignOutButton({ variant }: SignOutButtonProps) {
   const signOut = useSignOut();
-  const { unsentCount } = useOutbox();
+  const unsentCount = useUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -23,8 +23,8 @@ export function SignOutButton({ variant }: SignOutButtonProps) {
         title="Sign out?"
         message={
           unsentCount > 0
-            ? `${formatCount(unsentCount, 'change has', 'changes have')} not synced yet and will be lost. To keep everything, stay signed in until it has synced.`
-            : 'Your mail, chats and notes are removed from this phone, and come back when you sign in. Drafts you haven’t sent are deleted.'
+            ? `You’ll lose ${formatCount(unsentCount, 'unsent change or draft', 'unsent changes or drafts')} saved only on this phone.`
+            : 'Your mail, chats and notes are removed from this phone, and come back when you sign in.'
         }
         confirmLabel={unsentCount > 0 ? 'Sign out anyway' : 'Sign out'}
         onConfirm={signOut}

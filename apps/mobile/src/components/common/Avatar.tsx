@@ -5,13 +5,18 @@ import { radii } from '@/constants/layout';
 import { getInitials } from '@/utils/text';
 import { Text } from './Text';
 
+const HASH_MODULUS = 65_521;
+
 interface AvatarProps {
   name: string;
   size?: number;
 }
 
 function selectAvatarColors(name: string) {
-  const hash = Array.from(name).reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = Array.from(name).reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % HASH_MODULUS,
+    0,
+  );
   return avatarColors[hash % avatarColors.length] ?? avatarColors[0];
 }
 

@@ -5,7 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,6 +14,7 @@ import { radii, spacing } from '@/constants/layout';
 import { useBackHandler } from '@/hooks/useBackHandler';
 import { useTheme } from '@/hooks/useTheme';
 import { IconButton } from './IconButton';
+import { RegisterSheetContext } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -35,7 +36,9 @@ function PresentedSheet({ onClose, title, subtitle, children }: Omit<SheetProps,
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const registerSheet = use(RegisterSheetContext);
   useBackHandler(true, onClose);
+  useEffect(() => registerSheet?.(), [registerSheet]);
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -25,6 +25,7 @@ export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
 export { SegmentedControl, type SegmentOption } from './SegmentedControl';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonGroup } from './Skeleton';
 export { type SwipeAction, SwipeableRow } from './SwipeableRow';
 export { Switch } from './Switch';

@@ -26,7 +26,7 @@ it('warns that signing out loses unsent writes', async () => {
 
   await userEvent.press(screen.getByRole('button', { name: 'Sign out' }));
 
-  expect(await screen.findByText(/1 change has not synced yet/)).toBeVisible();
+  expect(await screen.findByText(/You’ll lose 1 unsent change/)).toBeVisible();
 });
 
 it('disables app lock with an explanation when no biometrics are enrolled', async () => {

@@ -3,6 +3,7 @@ import { Header, ListGroup, ListRow, Screen } from '@/components/common';
 import { AppearanceRow } from '@/components/settings/AppearanceRow';
 import { AppLockRow } from '@/components/settings/AppLockRow';
 import { MailConnectionRow } from '@/components/settings/MailConnectionRow';
+import { MemoriesRow } from '@/components/settings/MemoriesRow';
 import { NotificationsRow } from '@/components/settings/NotificationsRow';
 import { ProfileCard } from '@/components/settings/ProfileCard';
 import { SenderRulesRow } from '@/components/settings/SenderRulesRow';
@@ -20,6 +21,7 @@ export function SettingsScreen() {
       <ListGroup>
         <MailConnectionRow onPress={() => navigation.navigate('MailConnect')} />
         <SenderRulesRow onPress={() => navigation.navigate('SenderRules')} />
+        <MemoriesRow onPress={() => navigation.navigate('Memories')} />
         <ListRow
           icon="create-outline"
           title="Signature"
