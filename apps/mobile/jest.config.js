@@ -8,11 +8,9 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@shopify',
   '@reduxjs',
-  '@jsamr',
   'immer',
   'react-redux',
   'marked',
-  'github-slugger',
 ];
 
 function createProject(platform) {

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import type { Locator } from '@playwright/test';
-import { addMinutes } from 'date-fns';
+import { addDays, addHours, addMinutes } from 'date-fns';
 
 import { test as base, expect } from './support/fixtures';
 import {
@@ -189,3 +189,30 @@ test.describe('agenda', () => {
     await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
   });
 });
+
+for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
+  test.describe(`from ${timezoneId}`, () => {
+    test.use({ timezoneId });
+
+    test('an all-day event shows on its own date only', async ({ page, member, openApp }) => {
+      const date = addDays(new Date(), 3).toISOString().slice(0, 10);
+      const start = new Date(`${date}T00:00:00Z`);
+      const end = addHours(start, 24);
+      await member.addEvent({ subject: 'Offsite', start, end, isAllDay: true });
+      await member.syncMail();
+      await openApp('/inbox');
+      // Without an offset, the browser parses the time in its own zone.
+      const localNoon = await page.evaluate((time) => Date.parse(time), `${date}T12:00`);
+
+      for (const [hourOffset, name] of [
+        [0, 'Today: All day Offsite'],
+        [-24, 'Today: No meetings'],
+        [24, 'Today: No meetings'],
+      ] as const) {
+        await page.clock.setFixedTime(addHours(localNoon, hourOffset));
+        await page.reload();
+        await expect(page.getByRole('button', { name })).toBeVisible();
+      }
+    });
+  });
+}

@@ -28,11 +28,11 @@ const connectivity: Connectivity = {
 
 /** A stand-in for each native service that cannot run in a browser. */
 export function createBrowserPlatform(apiUrl: string): PlatformServices {
-  const tapListeners = new Set<(path: string) => void>();
   const device: SimulatedDevice = {
     biometrics: window.cleardayBiometrics ?? 'accept',
     notifications: [],
-    tapNotification: ({ path }) => tapListeners.forEach((listener) => listener(path)),
+    // In a browser, React Navigation takes links from the address only.
+    tapNotification: ({ path }) => window.location.assign(`/${path}`),
     runBackgroundTask: () => Promise.reject(new Error('No background task is defined.')),
   };
   window.cleardayDevice = device;
@@ -65,10 +65,7 @@ export function createBrowserPlatform(apiUrl: string): PlatformServices {
         device.notifications = [];
       },
       takeLaunchPath: () => null,
-      subscribeToTaps(listener) {
-        tapListeners.add(listener);
-        return () => tapListeners.delete(listener);
-      },
+      subscribeToTaps: () => () => {},
     },
     screenPrivacy: { setEnabled: async () => {} },
     secureStore,

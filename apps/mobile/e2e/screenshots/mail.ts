@@ -38,6 +38,7 @@ scene.describe('mail on a workday', () => {
     await capture('inbox-sender-rule-offer');
     await pressButton(page, 'Always for this sender');
     await selectSegment(page, 'All');
+    await expect(getThreadRow(page, BUDGET_SUBJECT)).toBeVisible();
     await network.setOffline(true);
     await capture('inbox-offline');
     await longPress(getThreadRow(page, BUDGET_SUBJECT));
@@ -48,6 +49,10 @@ scene.describe('mail on a workday', () => {
     await getThreadRow(page, BUDGET_SUBJECT).click();
     await expect(getMessageBody(page)).toContainText('Hi Alex');
     await capture('thread');
+    await pressButton(page, '1 memory used');
+    await expect(page.getByRole('dialog').getByText('Lisbon rollout')).toBeVisible();
+    await capture('thread-memories');
+    await pressButton(page, 'Close');
     await pressButton(page, 'Summarize thread');
     await expect(page.getByText('Summary', { exact: true })).toBeVisible();
     await pressButton(page, /to me/);
@@ -63,11 +68,13 @@ scene.describe('mail on a workday', () => {
     await expect(page.getByRole('heading', { name: 'Site survey dates' })).toBeVisible();
     await pressButton(page, 'Back');
     await chooseMailboxAction(page, 'Snoozed');
+    await expect(getThreadRow(page, BUDGET_SUBJECT)).toBeVisible();
     await capture('snoozed');
   });
 
   scene('lists', async ({ page, capture }) => {
     await pressButton(page, /^Today/);
+    await expect(page.getByRole('heading', { name: 'Vendor review' })).toBeVisible();
     await capture('agenda');
     await pressButton(page, 'Back');
     await pressButton(page, 'Search mail');
@@ -82,6 +89,7 @@ scene.describe('mail on a workday', () => {
     await pressButton(page, 'Mailbox');
     await capture('mailbox-menu');
     await pressButton(page, /^Waiting/);
+    await expect(getThreadRow(page, 'Access badges')).toBeVisible();
     await capture('waiting');
     await getThreadRow(page, 'Access badges').click();
     await expect(getMessageBody(page)).toContainText('badge list');
@@ -89,6 +97,7 @@ scene.describe('mail on a workday', () => {
     await pressButton(page, 'Back');
     await pressButton(page, 'Back');
     await chooseMailboxAction(page, 'Sent');
+    await expect(getThreadRow(page, 'Access badges')).toBeVisible();
     await capture('sent');
     await pressButton(page, 'Back');
     await selectSegment(page, 'FYI');
@@ -107,10 +116,12 @@ scene('mail empty states', async ({ page, member, openApp, capture }) => {
   await pressButton(page, 'Undo');
   for (const list of ['Waiting', 'Snoozed', 'Sent']) {
     await chooseMailboxAction(page, list);
+    await expect(page.getByRole('heading', { name: /^No/ })).toBeVisible();
     await capture(`${list.toLowerCase()}-empty`);
     await pressButton(page, 'Back');
   }
   await pressButton(page, /^Today/);
+  await expect(page.getByText('A clear day')).toBeVisible();
   await capture('agenda-empty');
   await page.goto('/thread/unknown');
   await expect(page.getByText('This thread is gone')).toBeVisible();

@@ -91,7 +91,7 @@ export async function seedWorkday(member: Member): Promise<void> {
   }
   const question = { subject: 'Access badges', text: 'Could you send me the badge list?' };
   await member.deliverMail(
-    { ...question, from: member.email, to: TOMAS, date: subDays(now, 6) },
+    { ...question, from: `Alex Marin <${member.email}>`, to: TOMAS, date: subDays(now, 6) },
     'sentitems',
   );
   await addMeetings(member, now);

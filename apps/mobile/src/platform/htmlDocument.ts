@@ -9,7 +9,8 @@ const BASE_CSS = `
   #${CONTENT_ELEMENT_ID} {
     display: flow-root; overflow-x: auto; overflow-y: hidden; contain: paint;
     overflow-wrap: break-word; font-family: ${WEB_FONT_FAMILY};
-  }`;
+  }
+  #${CONTENT_ELEMENT_ID} > :first-child { margin-top: 0; }`;
 
 type DocumentOptions = Pick<HtmlViewProps, 'html' | 'css' | 'allowsRemoteImages'>;
 

@@ -1,4 +1,4 @@
-import { isAllowedUrl, parseLinkInput } from './urls';
+import { isAllowedUrl, parseLinkInput, parseMailtoUrl } from './urls';
 
 describe('isAllowedUrl', () => {
   it.each(['javascript:run()', 'file:///notes.txt', 'clearday://inbox', '/relative', ''])(
@@ -18,5 +18,20 @@ describe('parseLinkInput', () => {
     ['javascript:a.b', null],
   ])('parses "%s" as %s', (input, expectedUrl) => {
     expect(parseLinkInput(input)).toBe(expectedUrl);
+  });
+});
+
+describe('parseMailtoUrl', () => {
+  it('reads the recipients and subject, and ignores Bcc', () => {
+    const url = 'mailto:sam+q1@example.com,lee@example.com?subject=Q1%20plan&bcc=x@example.com';
+
+    expect(parseMailtoUrl(url)).toEqual({
+      to: ['sam+q1@example.com', 'lee@example.com'],
+      subject: 'Q1 plan',
+    });
+  });
+
+  it('returns null for a web address', () => {
+    expect(parseMailtoUrl('https://example.com')).toBeNull();
   });
 });

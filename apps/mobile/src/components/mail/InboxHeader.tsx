@@ -19,14 +19,13 @@ export function InboxHeader({ isRefreshing, onRefresh, onSelect }: InboxHeaderPr
   const lastSyncTime = useLastMailSyncTime();
   const now = useCurrentMinute();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const subtitle =
-    isRefreshing || lastSyncTime === null
-      ? 'Checking for mail…'
-      : `Updated ${formatTimeAgo(lastSyncTime, now)}`;
+  const syncStatus = lastSyncTime
+    ? `Updated ${formatTimeAgo(lastSyncTime, now)}`
+    : 'Not updated yet';
 
   return (
     <>
-      <Header title="Inbox" subtitle={subtitle}>
+      <Header title="Inbox" subtitle={isRefreshing ? 'Checking for mail…' : syncStatus}>
         <IconButton
           icon="search"
           label="Search mail"

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/common';
-import { MIN_TARGET_SIZE } from '@/constants/layout';
+import { radii } from '@/constants/layout';
 import { useMailActions } from '@/hooks/mail/useMailActions';
+import { useTheme } from '@/hooks/useTheme';
 import type { Thread } from '@/types/mail';
 import { TRIAGE_LABELS, getCompletableEmailIds } from '@/utils/mail/threads';
 
 import { SnoozeSheet } from './SnoozeSheet';
+import { TODAY_STRIP_HEIGHT } from './TodayStrip';
 
 interface SelectionBarProps {
   threads: Thread[];
@@ -15,6 +17,7 @@ interface SelectionBarProps {
 }
 
 export function SelectionBar({ threads, onFinished }: SelectionBarProps) {
+  const { colors } = useTheme();
   const actions = useMailActions();
   const [isSnoozing, setIsSnoozing] = useState(false);
   const completableThreads = threads.filter((thread) => getCompletableEmailIds(thread).length > 0);
@@ -28,7 +31,11 @@ export function SelectionBar({ threads, onFinished }: SelectionBarProps) {
   const finishAfter = (action: Promise<void>) => void action.then(onFinished);
 
   return (
-    <View role="toolbar" aria-label="Selected threads" style={styles.bar}>
+    <View
+      role="toolbar"
+      aria-label="Selected threads"
+      style={[styles.bar, { backgroundColor: colors.primaryTint }]}
+    >
       <BarButton
         label="Done"
         icon="checkmark-done"
@@ -97,6 +104,7 @@ function BarButton({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
-  button: { flex: 1, minHeight: MIN_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  // The bar replaces the Today strip; the same height keeps the rows from moving.
+  bar: { flexDirection: 'row', minHeight: TODAY_STRIP_HEIGHT, borderRadius: radii.gradientCard },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center' },
 });

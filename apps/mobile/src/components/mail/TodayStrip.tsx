@@ -1,7 +1,7 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { GradientCard, Icon, Text, Touchable } from '@/components/common';
-import { spacing } from '@/constants/layout';
+import { GradientCard, Icon, Skeleton, Text, Touchable } from '@/components/common';
+import { radii, spacing } from '@/constants/layout';
 import { useTodayEvents } from '@/hooks/mail/useTodayEvents';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { useRootNavigation } from '@/navigation/navigators';
@@ -12,14 +12,16 @@ import {
   selectNextEvents,
 } from '@/utils/mail/agenda';
 
+export const TODAY_STRIP_HEIGHT = 58;
+
 const EVENT_COUNT = 3;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function TodayStrip() {
   const navigation = useRootNavigation();
-  const events = useTodayEvents() ?? [];
+  const events = useTodayEvents();
   const now = useCurrentMinute();
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  if (!events) return <Skeleton height={TODAY_STRIP_HEIGHT} radius={radii.gradientCard} />;
+
   const slots = selectNextEvents(events, now, EVENT_COUNT).map((event, index) => ({
     id: event.id,
     title: getEventTitle(event),
@@ -33,7 +35,7 @@ export function TodayStrip() {
 
   return (
     <Touchable aria-label={`Today: ${summary}`} onPress={() => navigation.navigate('Agenda')}>
-      <GradientCard style={[styles.card, isNarrow && styles.narrowCard]}>
+      <GradientCard style={styles.card}>
         {slots.length === 0 && (
           <View style={styles.noEvents}>
             <Icon name="calendar-clear-outline" size={18} color="onPrimary" />
@@ -60,16 +62,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    minHeight: 58,
+    minHeight: TODAY_STRIP_HEIGHT,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  narrowCard: { minHeight: 50, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   noEvents: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  slot: { gap: 2 },
-  firstSlot: { flex: 1.25 },
+  slot: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  firstSlot: { minWidth: 104 },
   laterSlot: {
-    flex: 1,
+    minWidth: 56,
     paddingLeft: spacing.sm,
     borderLeftWidth: 1,
     borderLeftColor: 'rgba(255, 255, 255, 0.3)',

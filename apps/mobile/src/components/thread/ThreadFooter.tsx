@@ -3,6 +3,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Button } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useMailActions } from '@/hooks/mail/useMailActions';
+import { useProfile } from '@/hooks/useAccount';
 import { useRootNavigation } from '@/navigation/navigators';
 import { usePlatform } from '@/platform/PlatformContext';
 import type { EmailItem } from '@/types/feed';
@@ -19,20 +20,22 @@ interface ThreadFooterProps {
 
 export function ThreadFooter({ thread, emails, onCleared }: ThreadFooterProps) {
   const navigation = useRootNavigation();
+  const profile = useProfile();
   const { haptics } = usePlatform();
   const { markThreadsDone } = useMailActions();
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   const emailId = getReplyEmailId(thread);
   const email = emails.find(({ id }) => id === emailId);
-  const isGroupMail = email !== undefined && email.to.length + email.cc.length > 1;
+  const recipients = email ? [...email.to, ...email.cc] : [];
+  // A Bcc recipient who replied to all would reveal themselves.
+  const isInGroupMail =
+    recipients.length > 1 &&
+    recipients.some(({ address }) => address.toLowerCase() === profile?.email);
 
-  function startReply(startWithAi: boolean) {
-    navigation.navigate('Compose', {
-      mode: isGroupMail ? 'replyAll' : 'reply',
-      emailId,
-      startWithAi,
-    });
+  function startAiReply() {
+    const mode = isInGroupMail ? 'replyAll' : 'reply';
+    navigation.navigate('Compose', { mode, emailId, startWithAi: true });
   }
 
   function markDone() {
@@ -47,13 +50,13 @@ export function ThreadFooter({ thread, emails, onCleared }: ThreadFooterProps) {
         label="Reply"
         icon={hasIcons ? 'arrow-undo-outline' : undefined}
         variant="secondary"
-        onPress={() => startReply(false)}
+        onPress={() => navigation.navigate('Compose', { mode: 'reply', emailId })}
         style={styles.secondary}
       />
       <Button
         label="Reply with AI"
         icon={hasIcons ? 'sparkles' : undefined}
-        onPress={() => startReply(true)}
+        onPress={startAiReply}
         style={styles.primary}
       />
       {getCompletableEmailIds(thread).length > 0 && (

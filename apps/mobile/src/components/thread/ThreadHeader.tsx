@@ -20,13 +20,12 @@ export function ThreadHeader({ thread, onMoved, onCleared }: ThreadHeaderProps) 
   const otherGroup = getOtherGroup(thread);
   const { latestReceived } = thread;
 
-  function createComposeAction(mode: 'reply' | 'replyAll' | 'forward') {
+  function createComposeAction(mode: 'replyAll' | 'forward') {
     const emailId = mode === 'forward' ? thread.latest.emailId : getReplyEmailId(thread);
     return () => navigation.navigate('Compose', { mode, emailId });
   }
 
   const menuActions: MenuAction[] = [
-    { label: 'Reply to sender', icon: 'arrow-undo-outline', onPress: createComposeAction('reply') },
     { label: 'Reply all', icon: 'people-outline', onPress: createComposeAction('replyAll') },
     { label: 'Forward', icon: 'arrow-redo-outline', onPress: createComposeAction('forward') },
   ];

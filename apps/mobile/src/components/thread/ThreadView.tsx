@@ -15,6 +15,8 @@ import { ThreadHeader } from './ThreadHeader';
 import { TriageCard } from './TriageCard';
 import { WaitingCard } from './WaitingCard';
 
+const LONG_SUBJECT_LENGTH = 70;
+
 interface ThreadViewProps {
   thread: Thread;
   emails: EmailItem[];
@@ -32,7 +34,12 @@ export function ThreadView({ thread, emails, onCleared }: ThreadViewProps) {
       header={<ThreadHeader thread={thread} onMoved={setMovedGroup} onCleared={onCleared} />}
       footer={<ThreadFooter thread={thread} emails={emails} onCleared={onCleared} />}
     >
-      <Text role="heading" variant="subject" selectable style={styles.subject}>
+      <Text
+        role="heading"
+        variant={thread.subject.length > LONG_SUBJECT_LENGTH ? 'heading' : 'subject'}
+        selectable
+        style={styles.subject}
+      >
         {thread.subject}
       </Text>
       {isWaiting(thread) && <WaitingCard thread={thread} />}

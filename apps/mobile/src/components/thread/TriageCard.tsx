@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Chip, Divider, Icon, type IconName, Text, Touchable } from '@/components/common';
+import { MemoriesUsedSheet } from '@/components/memories/MemoriesUsedSheet';
 import { radii, spacing } from '@/constants/layout';
 import { useThreadSummary } from '@/hooks/mail/useThreadSummary';
 import { useTheme } from '@/hooks/useTheme';
@@ -76,6 +77,12 @@ export function TriageCard({ thread, emails }: { thread: Thread; emails: EmailIt
           <Text selectable>{summary}</Text>
         </>
       )}
+      <MemoriesUsedSheet
+        memoryIds={memoryIds}
+        subtitle="What your assistant knew when it sorted this."
+        isVisible={areMemoriesVisible}
+        onClose={() => setAreMemoriesVisible(false)}
+      />
     </View>
   );
 }

@@ -64,16 +64,17 @@ export function InboxScreen() {
       onSelect={selection.startSelecting}
     />
   );
-  const footer = selection.selectedIds && (
-    <SelectionBar threads={selection.selectedThreads} onFinished={selection.stopSelecting} />
-  );
 
   return (
-    <Screen header={header} footer={footer}>
+    <Screen header={header}>
       <MailConnectionBanner />
       <OutboxBanner />
       <View style={styles.controls}>
-        {connectionStatus && <TodayStrip />}
+        {selection.selectedIds ? (
+          <SelectionBar threads={selection.selectedThreads} onFinished={selection.stopSelecting} />
+        ) : (
+          connectionStatus && <TodayStrip />
+        )}
         <InboxSegments segment={segment} onChange={changeSegment} />
         {lastMove && <SenderRuleOffer move={lastMove} onDismiss={() => setLastMove(null)} />}
       </View>
@@ -106,5 +107,5 @@ export function InboxScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
+  controls: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });
