@@ -1,6 +1,7 @@
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, UploadFile
+from fastapi import APIRouter, Form, UploadFile
 
 from app.routes.dependencies import Context, CurrentUser
 from app.schemas.drafts import DraftPublic, DraftSend, UploadPublic
@@ -23,5 +24,12 @@ async def discard_draft(context: Context, user: CurrentUser, draft_id: UUID) -> 
 
 
 @router.put("/uploads/{upload_id}", max_body_size=uploads.MAX_ATTACHMENT_BYTES + MULTIPART_OVERHEAD_BYTES)
-async def upload_file(context: Context, user: CurrentUser, upload_id: UUID, file: UploadFile) -> UploadPublic:
-    return UploadPublic.model_validate(await uploads.store_upload(context, user.id, upload_id, file))
+async def upload_file(
+    context: Context,
+    user: CurrentUser,
+    upload_id: UUID,
+    file: UploadFile,
+    name: Annotated[str, Form(max_length=1000)] = "",
+) -> UploadPublic:
+    """`name` overrides the file name of the part, which React Native percent-encodes."""
+    return UploadPublic.model_validate(await uploads.store_upload(context, user.id, upload_id, file, name))

@@ -71,6 +71,14 @@ async def test_file_name_keeps_its_accents_and_loses_its_path(sender, mailbox):
     assert list_files(mailbox.deliveries[0]) == {"Orçamento.txt": b"a\nb"}
 
 
+async def test_name_field_overrides_the_percent_encoded_name_that_a_phone_sends(client):
+    response = await client.put(
+        f"/uploads/{uuid4()}", files={"file": ("Floor%20plan.pdf", b"plan")}, data={"name": "Floor plan.pdf"}
+    )
+
+    assert response.json()["name"] == "Floor plan.pdf"
+
+
 async def test_repeated_upload_is_stored_once(sender, context):
     upload_id = uuid4()
     await sender.upload(b"plan", upload_id=upload_id)

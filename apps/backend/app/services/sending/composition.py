@@ -73,7 +73,7 @@ async def _append_original(
     return replace(
         message,
         body_html=message.body_html + quoted_html,
-        body_text=f"{message.body_text}\n\n{convert_html_to_text(quoted_html)}",
+        body_text=f"{message.body_text}\n\n{convert_html_to_text(quoted_html)}".lstrip(),
         attachments=[*copies, *message.attachments],
         references=[f"<{_escape_message_id(reference)}>" for reference in references],
         reply_to_email_id=draft.reply_to_email_id,

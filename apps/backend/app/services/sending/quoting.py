@@ -66,6 +66,8 @@ def render_quoted_message(original: EmailItem, original_html: str, timezone: str
 
 def _format_recipients(recipients: Iterable[Recipient]) -> str:
     return "; ".join(
-        f"{recipient['name']} <{recipient['address']}>" if recipient["name"] else recipient["address"]
+        f"{recipient['name']} <{recipient['address']}>"
+        if recipient["name"] not in ("", recipient["address"])
+        else recipient["address"]
         for recipient in recipients
     )

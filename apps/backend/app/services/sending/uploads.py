@@ -37,10 +37,12 @@ class UploadStorageFullError(AppError):
     message = f"Unsent attachments are limited to {MAX_STORED_BYTES_PER_USER} bytes a user."
 
 
-async def store_upload(context: AppContext, user_id: UUID, upload_id: UUID, file: UploadFile) -> Upload:
+async def store_upload(
+    context: AppContext, user_id: UUID, upload_id: UUID, file: UploadFile, name: str
+) -> Upload:
     """Store file, unless upload_id is stored already."""
     await enforce_rate_limit(context, UPLOAD_RATE_LIMIT, user_id)
-    name = sanitize_file_name(file.filename or "")
+    name = sanitize_file_name(name or file.filename or "")
     upload = Upload(
         user_id=user_id,
         id=upload_id,

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { Banner } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { useOutgoingDrafts } from '@/hooks/compose/useDraftLists';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/navigators';
@@ -25,8 +28,9 @@ export function OutboxBanner() {
     return (
       <Banner
         tone={blockedDrafts.some(({ status }) => status === 'failed') ? 'error' : 'warning'}
-        message={message || `${blockedDrafts.length} messages need your attention`}
+        message={message || `${blockedDrafts.length} messages need your review`}
         action={{ label: 'Open Outbox', onPress: openOutbox }}
+        style={styles.banner}
       />
     );
   }
@@ -39,6 +43,11 @@ export function OutboxBanner() {
       icon="cloud-upload-outline"
       message={formatUploadProgress(uploadFraction)}
       action={{ label: 'Open Outbox', onPress: openOutbox }}
+      style={styles.banner}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  banner: { marginBottom: spacing.md },
+});

@@ -16,6 +16,7 @@ import { useDraftActions } from '@/hooks/compose/useDraftActions';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/navigators';
 import type { OutgoingDraft } from '@/types/compose';
+import { commitRecipientInputs } from '@/utils/compose/draftContent';
 import { explainStatus } from '@/utils/compose/outgoingStatus';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
@@ -44,7 +45,7 @@ export function OutgoingDraftCard({ draft }: OutgoingDraftCardProps) {
 
   function send() {
     setDialog(null);
-    void sendDraft(content);
+    void sendDraft(commitRecipientInputs(content));
   }
 
   const edit = { label: 'Edit', onPress: () => void editDraft(draft.id) };

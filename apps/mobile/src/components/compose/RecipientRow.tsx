@@ -14,7 +14,6 @@ import { RecipientChip } from './RecipientChip';
 const LABELS = { to: 'To', cc: 'Cc', bcc: 'Bcc' };
 
 interface RecipientRowProps extends RecipientFieldOptions {
-  userAddress: string;
   error?: string;
   autoFocus?: boolean;
   trailing?: ReactNode;
@@ -27,18 +26,12 @@ function describeExternalRecipients([first, ...others]: Recipient[]): string | n
     : `${others.length + 1} recipients are outside your organization.`;
 }
 
-export function RecipientRow({
-  userAddress,
-  error,
-  autoFocus,
-  trailing,
-  ...options
-}: RecipientRowProps) {
+export function RecipientRow({ error, autoFocus, trailing, ...options }: RecipientRowProps) {
   const field = useRecipientField(options);
   const inputRef = useRef<NativeTextInput>(null);
   const [menuRecipient, setMenuRecipient] = useState<Recipient | null>(null);
   const label = LABELS[options.field];
-  const isExternal = ({ address }: Recipient) => isExternalAddress(address, userAddress);
+  const isExternal = ({ address }: Recipient) => isExternalAddress(address, options.userAddress);
   const externalNote = describeExternalRecipients(field.recipients.filter(isExternal));
 
   function openMenu(recipient: Recipient) {
@@ -93,7 +86,8 @@ export function RecipientRow({
       {menuRecipient && (
         <ActionMenu
           isVisible
-          title={menuRecipient.address}
+          title={menuRecipient.name || 'Recipient'}
+          subtitle={menuRecipient.address}
           onClose={() => setMenuRecipient(null)}
           actions={[
             { label: 'Edit', icon: 'create-outline', onPress: () => editRecipient(menuRecipient) },

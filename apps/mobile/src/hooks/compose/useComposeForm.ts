@@ -52,7 +52,7 @@ export function useComposeForm({ content: initialContent, isStored, isInOutbox }
     if (isSending.current) return;
     isSending.current = true;
     flushSave();
-    if (await sendDraft(finalContent)) navigation.goBack();
+    if (await sendDraft(finalContent, { undoOpensCompose: true })) navigation.goBack();
     else isSending.current = false;
   }
 

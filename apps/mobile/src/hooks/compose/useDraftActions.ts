@@ -22,23 +22,23 @@ export function useDraftActions() {
       showToast({ message: 'Too late: it’s already on its way', tone: 'error' });
     }
 
-    async function editDraft(draftId: string): Promise<void> {
+    async function undoSend(draftId: string, opensCompose: boolean): Promise<void> {
       const { data: isCanceled } = await dispatch(cancelSend.initiate(draftId));
-      if (isCanceled) navigation.push('Compose', { draftId });
-      else if (isCanceled === false) reportTooLate();
+      if (isCanceled && opensCompose) navigation.push('Compose', { draftId });
+      if (isCanceled === false) reportTooLate();
     }
 
     return {
-      editDraft,
+      editDraft: (draftId: string) => undoSend(draftId, true),
       /** Resolves to false if the draft could not be stored. */
-      async sendDraft(content: DraftContent): Promise<boolean> {
+      async sendDraft(content: DraftContent, { undoOpensCompose = false } = {}): Promise<boolean> {
         const options = { content, isOnline, undoWindowMs: UNDO_WINDOW_MS };
         const { data: isQueued } = await dispatch(queueSend.initiate(options));
         if (isQueued) {
           showToast({
             message: isOnline ? 'Sending…' : 'Will send when you’re online',
             tone: 'info',
-            action: { label: 'Undo', onPress: () => void editDraft(content.id) },
+            action: { label: 'Undo', onPress: () => void undoSend(content.id, undoOpensCompose) },
           });
         } else if (isQueued === false) {
           reportTooLate();

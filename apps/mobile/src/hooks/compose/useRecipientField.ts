@@ -9,13 +9,19 @@ import type { UpdateContent } from './useDraftContent';
 export interface RecipientFieldOptions {
   field: RecipientField;
   content: DraftContent;
+  userAddress: string;
   updateContent: UpdateContent;
 }
 
-export function useRecipientField({ field, content, updateContent }: RecipientFieldOptions) {
+export function useRecipientField({
+  field,
+  content,
+  userAddress,
+  updateContent,
+}: RecipientFieldOptions) {
   const recipients = content.recipients[field];
   const text = content.recipientInputs[field];
-  const suggestions = useContactSuggestions(text, recipients);
+  const suggestions = useContactSuggestions(text, recipients, userAddress);
   const isTypedAddress = isValidAddress(text.trim());
 
   function setText(nextText: string): void {

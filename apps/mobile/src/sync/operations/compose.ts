@@ -36,6 +36,8 @@ async function uploadAttachments(context: SyncContext, draftId: string): Promise
   for (const attachment of localDraft.content.attachments) {
     if (attachment.source !== 'device' || uploadFractions[attachment.id] === 1) continue;
     const form = await platform.files.createUploadForm(attachment.file);
+    // React Native percent-encodes the file name of a part.
+    form.append('name', attachment.name);
     await putUpload(http, attachment.id, form, (fraction) => {
       if (uploadFractions[attachment.id] === 1) return;
       void saveFraction(attachment.id, Math.min(fraction, MAX_UNACKNOWLEDGED_FRACTION));
