@@ -1,3 +1,4 @@
+import { ConversationScreen } from '@/screens/chat/ConversationScreen';
 import { MemoriesScreen } from '@/screens/memories/MemoriesScreen';
 
 import { Stack } from './navigators';
@@ -11,6 +12,7 @@ export type AssistantParamList = {
 export function renderAssistantScreens() {
   return (
     <Stack.Group>
+      <Stack.Screen name="Conversation" component={ConversationScreen} />
       <Stack.Screen name="Memories" component={MemoriesScreen} />
     </Stack.Group>
   );

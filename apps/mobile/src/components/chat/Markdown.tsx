@@ -1,0 +1,153 @@
+import type { Token, Tokens } from 'marked';
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Divider, Text } from '@/components/common';
+import { radii, spacing } from '@/constants/layout';
+import { useTheme } from '@/hooks/useTheme';
+import type { Citation } from '@/types/chat';
+import {
+  formatListMarker,
+  type MarkdownToken,
+  narrowTokens,
+  parseMarkdown,
+} from '@/utils/chat/markdown';
+
+import { CitationsContext, MarkdownInline, MONOSPACE_FONT } from './MarkdownInline';
+
+const NO_CITATIONS: Citation[] = [];
+const TABLE_COLUMN_WIDTH = 132;
+
+interface MarkdownProps {
+  text: string;
+  citations?: Citation[];
+}
+
+export function Markdown({ text, citations = NO_CITATIONS }: MarkdownProps) {
+  return (
+    <CitationsContext value={citations}>
+      <Blocks tokens={parseMarkdown(text)} />
+    </CitationsContext>
+  );
+}
+
+function Blocks({ tokens }: { tokens: Token[] }) {
+  return (
+    <View style={styles.blocks}>
+      {narrowTokens(tokens).map((token, index) => (
+        <MemoizedBlock key={index} token={token} />
+      ))}
+    </View>
+  );
+}
+
+/** Each delta parses the text anew, so blocks compare by source and only the last one renders. */
+const MemoizedBlock = memo(Block, (previous, next) => previous.token.raw === next.token.raw);
+
+function Block({ token }: { token: MarkdownToken }) {
+  const { colors } = useTheme();
+
+  switch (token.type) {
+    case 'heading':
+      return (
+        <Text role="heading" variant="heading">
+          <MarkdownInline tokens={token.tokens} />
+        </Text>
+      );
+    case 'paragraph':
+    case 'text':
+      return (
+        <Text variant="body" selectable>
+          <MarkdownInline tokens={token.tokens} />
+        </Text>
+      );
+    case 'list':
+      return <List token={token} />;
+    case 'blockquote':
+      return (
+        <View style={[styles.quote, { borderLeftColor: colors.border }]}>
+          <Blocks tokens={token.tokens} />
+        </View>
+      );
+    case 'code':
+      return (
+        <View style={[styles.codeBlock, { backgroundColor: colors.fill }]}>
+          <Text selectable style={styles.code}>
+            {token.text}
+          </Text>
+        </View>
+      );
+    case 'table':
+      return <Table token={token} />;
+    case 'hr':
+      return <Divider />;
+    default:
+      return null;
+  }
+}
+
+function List({ token }: { token: Tokens.List }) {
+  return (
+    <View role="list" style={styles.blocks}>
+      {token.items.map((item, index) => (
+        <View key={index} role="listitem" style={styles.listItem}>
+          <Text variant="body" style={styles.listMarker}>
+            {formatListMarker(token, index)}
+          </Text>
+          <View style={styles.listContent}>
+            <Blocks tokens={item.tokens} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function Table({ token: { header, rows } }: { token: Tokens.Table }) {
+  const { colors } = useTheme();
+
+  return (
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      style={[styles.table, { borderColor: colors.border }]}
+      contentContainerStyle={styles.tableContent}
+    >
+      {[header, ...rows].map((cells, rowIndex) => (
+        <View
+          key={rowIndex}
+          style={[
+            styles.tableRow,
+            rowIndex === 0
+              ? { backgroundColor: colors.fill }
+              : { borderTopWidth: 1, borderTopColor: colors.border },
+          ]}
+        >
+          {cells.map((cell, columnIndex) => (
+            <Text
+              key={columnIndex}
+              weight={cell.header ? 'semibold' : 'regular'}
+              style={[styles.tableCell, cell.align && { textAlign: cell.align }]}
+            >
+              <MarkdownInline tokens={cell.tokens} />
+            </Text>
+          ))}
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: spacing.sm },
+  listItem: { flexDirection: 'row', gap: spacing.xs },
+  listMarker: { minWidth: spacing.lg },
+  listContent: { flex: 1 },
+  quote: { paddingLeft: spacing.md, borderLeftWidth: 3 },
+  codeBlock: { padding: spacing.md, borderRadius: radii.control },
+  code: { fontFamily: MONOSPACE_FONT },
+  table: { borderWidth: 1, borderRadius: radii.control },
+  tableContent: { flexDirection: 'column', flexGrow: 1 },
+  tableRow: { flexDirection: 'row' },
+  tableCell: { flexGrow: 1, width: TABLE_COLUMN_WIDTH, padding: spacing.sm },
+});
