@@ -81,6 +81,31 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "type", "id", name=op.f("pk_activity_events")),
     )
+    op.create_index(
+        op.f("ix_activity_events_user_id_at_type"), "activity_events", ["user_id", "at", "type"], unique=False
+    )
+    op.create_table(
+        "activity_totals",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "chat_reply",
+                "email_triaged",
+                "ai_draft_sent",
+                "note_created",
+                name="activitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("event_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_activity_totals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "type", name=op.f("pk_activity_totals")),
+    )
     op.create_table(
         "authorization_flows",
         sa.Column("state", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -823,6 +848,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_calendar_events_user_id_version"), table_name="calendar_events")
     op.drop_table("calendar_events")
     op.drop_table("authorization_flows")
+    op.drop_table("activity_totals")
+    op.drop_index(op.f("ix_activity_events_user_id_at_type"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_index(
