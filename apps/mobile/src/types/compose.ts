@@ -24,7 +24,7 @@ export interface ComposeParams {
   prefill?: { to?: string[]; subject?: string; bodyHtml?: string };
 }
 
-export type DraftAttachment = { id: string; name: string; size: number } & (
+export type DraftAttachment = { id: string; name: string; contentType: string; size: number } & (
   | { source: 'device'; file: LocalFile }
   /** The server copies it from the forwarded message. */
   | { source: 'original' }

@@ -147,15 +147,6 @@ export function ComposeForm({ draft, params, onClose }: ComposeFormProps) {
             onToneSelect={ai.applyTone}
           />
         )}
-        {ai.canUndoAccept && (
-          <Banner
-            tone="primary"
-            icon="sparkles"
-            message="Suggestion accepted"
-            action={{ label: 'Undo', onPress: ai.undoAccept }}
-            style={styles.acceptance}
-          />
-        )}
         {errors.body && <FieldNote message={errors.body} />}
         {isEditorVisible && (
           <View onLayout={onEditorLayout}>
@@ -172,6 +163,16 @@ export function ComposeForm({ draft, params, onClose }: ComposeFormProps) {
               onBlur={onEditorBlur}
             />
           </View>
+        )}
+        {/* Below the editor, so that the caret stays in place when the first edit removes it. */}
+        {ai.canUndoAccept && (
+          <Banner
+            tone="primary"
+            icon="sparkles"
+            message="Suggestion accepted"
+            action={{ label: 'Undo', onPress: ai.undoAccept }}
+            style={styles.acceptance}
+          />
         )}
         {content.signature !== '' && (
           <SignaturePreview

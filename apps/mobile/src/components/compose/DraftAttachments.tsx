@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, ListGroup, ListRow } from '@/components/common';
+import { FileTypeTile } from '@/components/mail/FileTypeTile';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 import type { DraftAttachment } from '@/types/compose';
@@ -33,7 +34,7 @@ export function DraftAttachments({
             <ListRow
               key={attachment.id}
               isTruncated
-              icon="document-outline"
+              leading={<FileTypeTile contentType={attachment.contentType} />}
               title={attachment.name}
               subtitle={
                 attachment.source === 'server' ? undefined : formatFileSize(attachment.size)

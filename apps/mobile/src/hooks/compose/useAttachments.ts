@@ -23,8 +23,15 @@ export function useAttachments(attachments: DraftAttachment[], updateContent: Up
         continue;
       }
       const file = await files.persist(pickedFile);
-      const { name, size } = file;
-      const attachment: DraftAttachment = { id: randomUUID(), name, size, source: 'device', file };
+      const { name, contentType, size } = file;
+      const attachment: DraftAttachment = {
+        id: randomUUID(),
+        name,
+        contentType,
+        size,
+        source: 'device',
+        file,
+      };
       attachedFiles.push(attachment);
       updateContent((content) => ({ attachments: [...content.attachments, attachment] }));
     }

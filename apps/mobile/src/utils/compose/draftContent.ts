@@ -51,12 +51,7 @@ function getOriginalFields(
     return {
       ...fields,
       subject: getForwardSubject(original.subject),
-      attachments: original.attachments.map(({ id, name, size }) => ({
-        id,
-        name,
-        size,
-        source: 'original',
-      })),
+      attachments: original.attachments.map((file) => ({ ...file, source: 'original' })),
     };
   }
   return {
@@ -110,10 +105,11 @@ export function convertDraftToContent(draft: Draft, original: EmailItem | null):
     attachments: [
       ...forwardedFiles
         .filter(({ id }) => !draft.excludedAttachmentIds.includes(id))
-        .map(({ id, name, size }) => ({ id, name, size, source: 'original' as const })),
+        .map((file) => ({ ...file, source: 'original' as const })),
       ...draft.uploadIds.map((id) => ({
         id,
         name: 'File from another device',
+        contentType: '',
         size: 0,
         source: 'server' as const,
       })),
