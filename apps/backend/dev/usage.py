@@ -5,11 +5,10 @@ from uuid import uuid4
 from zoneinfo import ZoneInfo
 
 from pydantic import NonNegativeInt
-from sqlmodel import insert
 
 from app.database.transactions import UserTransaction
-from app.models.activity import ActivityEvent, ActivityType
-from app.services.activity import increment_daily_usage
+from app.models.activity import ActivityType
+from app.services.activity import increment_daily_usage, record_activity
 from dev.fakes.schema import CamelCaseModel
 
 
@@ -40,10 +39,6 @@ async def record_usage(transaction: UserTransaction, timezone: str, days: list[U
             ActivityType.AI_DRAFT_SENT: day.ai_draft_count,
             ActivityType.NOTE_CREATED: day.note_count,
         }
-        events = [
-            {"user_id": transaction.user_id, "type": activity_type, "id": str(uuid4()), "at": local_time}
-            for activity_type, event_count in event_counts.items()
-            for _ in range(event_count)
-        ]
-        if events:
-            await transaction.session.exec(insert(ActivityEvent), params=events)
+        for activity_type, event_count in event_counts.items():
+            source_ids = [uuid4() for _ in range(event_count)]
+            await record_activity(transaction, activity_type, *source_ids, at=local_time)
