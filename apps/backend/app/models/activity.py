@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from enum import StrEnum
 
-from sqlmodel import Field
+from sqlmodel import Field, Index
 
 from app.clock import get_utc_now
 from app.models.base import UserOwnedRow, build_enum_type
@@ -16,11 +16,21 @@ class ActivityType(StrEnum):
 
 class ActivityEvent(UserOwnedRow, table=True):
     __tablename__ = "activity_events"
+    __table_args__ = (Index(None, "user_id", "at", "type"),)
 
     type: ActivityType = Field(primary_key=True, sa_type=build_enum_type(ActivityType))
     # The id of the reply, email, draft or note, which makes recording idempotent.
     id: str = Field(primary_key=True)
     at: datetime = Field(default_factory=get_utc_now)
+
+
+class ActivityTotal(UserOwnedRow, table=True):
+    """The number of a user's events of one type, so that analytics read only this week's events."""
+
+    __tablename__ = "activity_totals"
+
+    type: ActivityType = Field(primary_key=True, sa_type=build_enum_type(ActivityType))
+    event_count: int
 
 
 class DailyUsage(UserOwnedRow, table=True):
