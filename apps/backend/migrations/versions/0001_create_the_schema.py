@@ -82,7 +82,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "type", "id", name=op.f("pk_activity_events")),
     )
     op.create_index(
-        op.f("ix_activity_events_user_id_at_type"), "activity_events", ["user_id", "at", "type"], unique=False
+        op.f("ix_activity_events_user_id_type_at"), "activity_events", ["user_id", "type", "at"], unique=False
     )
     op.create_table(
         "activity_totals",
@@ -849,7 +849,7 @@ def downgrade() -> None:
     op.drop_table("calendar_events")
     op.drop_table("authorization_flows")
     op.drop_table("activity_totals")
-    op.drop_index(op.f("ix_activity_events_user_id_at_type"), table_name="activity_events")
+    op.drop_index(op.f("ix_activity_events_user_id_type_at"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_index(op.f("ix_users_org_id"), table_name="users")
     op.drop_index(
