@@ -48,10 +48,29 @@ function isMatch(route: string | RegExp, request: FakeRequest): boolean {
   return typeof route === 'string' ? route === request.route : route.test(request.route);
 }
 
-function rejectOnAbort({ signal }: InternalAxiosRequestConfig): Promise<never> {
-  return new Promise((_resolve, reject) => {
-    signal?.addEventListener?.('abort', () => reject(new CanceledError()));
+/** Rejects, as a real transport does, if the request is aborted before `response` settles. */
+export function abortWithRequest<Response>(
+  { signal }: InternalAxiosRequestConfig,
+  response: Response | Promise<Response>,
+): Promise<Response> {
+  return new Promise((resolve, reject) => {
+    const cancel = () => reject(new CanceledError());
+    signal?.addEventListener?.('abort', cancel);
+    void Promise.resolve(response)
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener?.('abort', cancel));
   });
+}
+
+/** Returns or throws what an axios adapter does for `response`. */
+export function settleRequest(
+  config: InternalAxiosRequestConfig,
+  { status = 200, data, headers = {} }: FakeResponse,
+) {
+  if (status === NO_RESPONSE.status) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
+  const response = { status, statusText: '', data, headers, config };
+  if (status >= 400) throw new AxiosError('Request failed', undefined, config, null, response);
+  return response;
 }
 
 /** Becomes the transport of every axios client that is created afterwards. */
@@ -70,19 +89,8 @@ export function installFakeServer(): FakeServer {
     const responder =
       responders.find(([route]) => isMatch(route, request))?.[1] ??
       buildErrorResponse(501, 'no_responder');
-    const {
-      status = 200,
-      data,
-      headers = {},
-    } = await Promise.race([
-      typeof responder === 'function' ? responder(request) : responder,
-      rejectOnAbort(config),
-    ]);
-
-    if (status === NO_RESPONSE.status) throw new AxiosError('Network Error', 'ERR_NETWORK', config);
-    const response = { status, statusText: '', data, headers, config };
-    if (status >= 400) throw new AxiosError('Request failed', undefined, config, null, response);
-    return response;
+    const response = typeof responder === 'function' ? responder(request) : responder;
+    return settleRequest(config, await abortWithRequest(config, response));
   };
 
   const server: FakeServer = {

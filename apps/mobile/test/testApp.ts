@@ -27,7 +27,7 @@ export interface TestApp {
 
 const runningStores = new Set<AppStore>();
 
-async function killApp(store: AppStore): Promise<void> {
+export async function killApp(store: AppStore): Promise<void> {
   runningStores.delete(store);
   await store.dispatch(async (_dispatch, _getState, extra) => {
     const { session } = extra;
@@ -44,21 +44,28 @@ afterEach(async () => {
   for (const store of runningStores) await killApp(store);
 });
 
-/** Launches the real store, database and sync code on fake platform services. No one is signed in. */
-export async function launchTestApp(
-  platform = createFakePlatform(),
-  server = installFakeServer(),
-): Promise<TestApp> {
+/** Launches the real store, database and sync code on fake platform services. */
+export async function launchStore(platform: FakePlatform): Promise<AppStore> {
   FakeSocket.install();
   const store = createAppStore(platform);
   runningStores.add(store);
   await store.dispatch(startLifecycle());
+  return store;
+}
 
-  function getSession(): Session {
-    const session = store.dispatch((_dispatch, _getState, extra) => extra.session);
-    if (!session) throw new Error('No user is signed in.');
-    return session;
-  }
+export function getStoreSession(store: AppStore): Session {
+  const session = store.dispatch((_dispatch, _getState, extra) => extra.session);
+  if (!session) throw new Error('No user is signed in.');
+  return session;
+}
+
+/** Launches the app against a fake server, without signing in. */
+export async function launchTestApp(
+  platform = createFakePlatform(),
+  server = installFakeServer(),
+): Promise<TestApp> {
+  const store = await launchStore(platform);
+  const getSession = () => getStoreSession(store);
 
   return {
     store,

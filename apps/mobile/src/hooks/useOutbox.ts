@@ -16,8 +16,6 @@ export function useOutbox() {
 
   return {
     ...summary,
-    /** Everything that signing out would erase. */
-    unsentCount: summary.pendingCount + summary.rejectedWrites.length,
     retryWrite: (writeId: number) => void retryWrite(writeId),
     discardWrite: (writeId: number) => void discardWrite(writeId),
   };

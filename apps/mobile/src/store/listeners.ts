@@ -34,9 +34,9 @@ export function createListeners(extra: StoreExtra) {
       if (selectIsOnline(getState())) {
         dispatch(serverApi.internalActions.onOnline());
         await extra.session?.sync.flushOutbox();
-      } else if (getState().connectivity.hasNetwork) {
+      } else {
         // The pull and its retries detect when the server answers again.
-        extra.session?.sync.requestPull();
+        extra.session?.sync.schedulePull();
       }
     },
   });

@@ -2,7 +2,7 @@ import { emitAppState } from '@test/appState';
 import { buildErrorResponse, NO_RESPONSE } from '@test/fakeServer';
 import { FakeSocket } from '@test/fakeSocket';
 import { buildMailConnection, buildNote } from '@test/records';
-import { startTestApp, type TestApp } from '@test/testApp';
+import { launchTestApp, signInTestUser, startTestApp, type TestApp } from '@test/testApp';
 
 import { getNote } from '@/database/notes';
 import { selectIsOnline } from '@/store/connectivitySlice';
@@ -89,6 +89,16 @@ describe('connectivity', () => {
     await Promise.allSettled([app.getSession().sync.pull()]);
 
     expect(selectIsOnline(app.store.getState())).toBe(isOnline);
+  });
+
+  it('backs off while some requests succeed and the feed does not answer', async () => {
+    const app = await launchTestApp();
+    app.server.respondTo('GET /changes', NO_RESPONSE);
+    await signInTestUser(app);
+
+    await jest.advanceTimersByTimeAsync(499);
+
+    expect(app.server.findRequests('GET /changes')).toHaveLength(1);
   });
 
   it('is online again once the server answers', async () => {

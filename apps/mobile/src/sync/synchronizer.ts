@@ -29,8 +29,8 @@ export interface SynchronizerOptions {
 export interface Synchronizer {
   /** Reads the change feed to its end. */
   pull(): Promise<void>;
-  /** Like `pull`, without waiting. While live, a failure is retried with backoff. */
-  requestPull(): void;
+  /** While live, pulls after a backoff, and again after each failure. */
+  schedulePull(): void;
   /** Has the server fetch new mail, if a mailbox is connected, then reads the change feed. */
   syncMail(): Promise<void>;
   flushOutbox(): Promise<void>;
@@ -64,7 +64,7 @@ export function createSynchronizer(
       void Promise.allSettled([prefetchBodies()]);
     } catch (error) {
       failureCount += 1;
-      if (stopLiveUpdates) retryTimer = setTimeout(requestPull, getBackoffDelayMs(failureCount));
+      schedulePull();
       throw error;
     } finally {
       onPullSettled({ hasFailed: failureCount > 0 });
@@ -73,6 +73,12 @@ export function createSynchronizer(
 
   function requestPull(): void {
     void Promise.allSettled([pull()]);
+  }
+
+  function schedulePull(): void {
+    if (!stopLiveUpdates) return;
+    clearTimeout(retryTimer);
+    retryTimer = setTimeout(requestPull, getBackoffDelayMs(Math.max(failureCount, 1)));
   }
 
   async function syncMail(): Promise<void> {
@@ -127,7 +133,7 @@ export function createSynchronizer(
 
   return {
     pull,
-    requestPull,
+    schedulePull,
     syncMail,
     flushOutbox: sender.flush,
     setLive,

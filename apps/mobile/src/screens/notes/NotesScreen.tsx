@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   ActionMenu,
@@ -65,16 +64,12 @@ export function NotesScreen() {
             message="Check the spelling, or try fewer words."
           />
         ) : (
-          <FlashList
+          <FlatList
             data={list.notes}
             keyExtractor={(note) => note.id}
             renderItem={({ item }) => (
-              <View style={styles.item}>
-                <NoteCard note={item} onPress={openNote} onLongPress={setMenuNote} />
-              </View>
+              <NoteCard note={item} onPress={openNote} onLongPress={setMenuNote} />
             )}
-            // The default would keep a newly edited note scrolled out of view above the others.
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             onEndReached={list.loadMore}
@@ -143,6 +138,5 @@ function NoNotes({ onCreate }: { onCreate: () => void }) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: 6 },
-  list: { paddingTop: 6, paddingBottom: spacing.xs },
-  item: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  list: { gap: spacing.md, padding: spacing.lg, paddingTop: 6 },
 });
