@@ -39,6 +39,7 @@ scene(
     await expect(page.getByText('Invite revoked')).toBeVisible();
     await capture('team-toast');
 
+    await expect(page.getByText('Invite revoked')).toBeHidden();
     await submitInvite(page, 'lena@');
     await expect(page.getByRole('alert')).toBeVisible();
     await capture('team-invite-invalid');

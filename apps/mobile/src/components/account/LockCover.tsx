@@ -32,7 +32,7 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps) {
               Clearday is locked
             </Text>
             <Text variant="body" color="mutedText" style={styles.centered}>
-              Unlock with your face or fingerprint.
+              Use your face or fingerprint.
             </Text>
           </View>
         )}

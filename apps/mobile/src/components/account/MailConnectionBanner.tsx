@@ -1,7 +1,4 @@
-import { StyleSheet } from 'react-native';
-
 import { Banner } from '@/components/common';
-import { spacing } from '@/constants/layout';
 import { useMailConnectionStatus } from '@/hooks/useAccount';
 import { useRootNavigation } from '@/navigation/navigators';
 
@@ -20,11 +17,6 @@ export function MailConnectionBanner() {
     <Banner
       message={message}
       action={{ label, onPress: () => navigation.navigate('MailConnect') }}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm },
-});

@@ -9,6 +9,8 @@ import { formatCount } from '@/utils/text';
 
 import { AnalyticsSummary } from './AnalyticsSummary';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface AnalyticsReportProps {
   analytics: Analytics;
   scope: AnalyticsScope;
@@ -45,18 +47,21 @@ export function AnalyticsReport({ analytics, scope }: AnalyticsReportProps) {
 }
 
 function MemberUsageRow({ member }: { member: MemberUsage }) {
-  const chatCount = formatCount(member.conversationCount, 'chat');
+  const counts = [
+    formatCount(member.conversationCount, 'chat'),
+    formatCount(member.messageCount, 'message'),
+  ];
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={`${chatCount} · ${formatCount(member.messageCount, 'message')}`}
+      subtitle={counts.map((count) => count.replace(' ', NO_BREAK_SPACE)).join(' · ')}
       value={formatDuration(member.minutesSavedAllTime)}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { padding: spacing.lg, paddingTop: 0 },
   membersHeader: { gap: spacing.xs, paddingVertical: spacing.md },
 });

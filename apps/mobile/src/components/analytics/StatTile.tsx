@@ -41,7 +41,7 @@ export function StatTile({ label, value, unit, icon, iconColor = 'primaryText' }
 
 const styles = StyleSheet.create({
   tile: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.md },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flexShrink: 1 },
 });

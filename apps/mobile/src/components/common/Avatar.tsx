@@ -5,7 +5,7 @@ import { radii } from '@/constants/layout';
 import { getInitials } from '@/utils/text';
 import { Text } from './Text';
 
-const HASH_MODULUS = 65_521;
+const HASH_MODULUS = 997;
 
 interface AvatarProps {
   name: string;

@@ -33,7 +33,7 @@ export function Banner({
     <View
       style={[
         styles.banner,
-        isInset && styles.inset,
+        isInset ? styles.inset : styles.strip,
         { backgroundColor: colors[background] },
         style,
       ]}
@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  strip: { marginBottom: spacing.sm },
   inset: { borderRadius: radii.dialog, paddingVertical: spacing.xs },
   message: { flex: 1, paddingVertical: spacing.sm },
   action: {

@@ -51,7 +51,9 @@ export function Dialog({
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.viewport}>
-          <View style={[styles.dialog, { backgroundColor: colors.card }]}>
+          <View
+            style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
+          >
             <Text role="heading" variant="subject">
               {title}
             </Text>
@@ -87,6 +89,7 @@ const styles = StyleSheet.create({
     maxWidth: 400,
     gap: spacing.sm,
     padding: spacing.xl,
+    borderWidth: 1,
     borderRadius: radii.dialog,
     boxShadow: shadows.floating,
   },

@@ -19,6 +19,8 @@ interface ListRowProps {
   hasChevron?: boolean;
   /** Truncates the title and the subtitle to one line each. */
   isTruncated?: boolean;
+  /** Overrides `isTruncated` for the subtitle. */
+  subtitleLineCount?: number;
   accessibilityLabel?: string;
 }
 
@@ -32,6 +34,7 @@ export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
   isTruncated = false,
+  subtitleLineCount,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
 }: ListRowProps) {
   const numberOfLines = isTruncated ? 1 : undefined;
@@ -44,7 +47,11 @@ export function ListRow({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="mutedText" numberOfLines={numberOfLines}>
+          <Text
+            variant="caption"
+            color="mutedText"
+            numberOfLines={subtitleLineCount ?? numberOfLines}
+          >
             {subtitle}
           </Text>
         ) : null}
@@ -74,10 +81,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     minHeight: 54,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, marginLeft: spacing.xs },
 });

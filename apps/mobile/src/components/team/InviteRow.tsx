@@ -18,6 +18,7 @@ export function InviteRow({ invite, onOpenMenu, onResend, onRevoke }: InviteRowP
   const iconColor = needsResend(invite) ? 'errorText' : 'mutedText';
   const rowProps = {
     isTruncated: true,
+    subtitleLineCount: 2,
     title: invite.email,
     subtitle: describeInvite(invite),
     leading: (

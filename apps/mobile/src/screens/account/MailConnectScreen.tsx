@@ -24,7 +24,7 @@ const introductions = {
   },
   connected: {
     title: 'Your mail is connected',
-    message: 'New mail and meetings sync by themselves.',
+    message: 'New mail and meetings sync automatically.',
   },
   expired: {
     title: 'Reconnect your mail',

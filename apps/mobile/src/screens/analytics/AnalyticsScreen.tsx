@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AnalyticsReport } from '@/components/analytics/AnalyticsReport';
 import { AnalyticsSkeleton } from '@/components/analytics/AnalyticsSkeleton';
@@ -11,7 +10,6 @@ import {
   Screen,
   SegmentedControl,
 } from '@/components/common';
-import { spacing } from '@/constants/layout';
 import { useProfile } from '@/hooks/useAccount';
 import { useAnalytics } from '@/hooks/useAnalytics';
 import { useIsOnline } from '@/hooks/useSyncStatus';
@@ -61,14 +59,9 @@ export function AnalyticsScreen() {
         <Banner
           message="These figures couldn’t be updated."
           action={{ label: 'Retry', onPress: retry }}
-          style={styles.banner}
         />
       )}
       {renderContent()}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.sm },
-});
