@@ -18,10 +18,9 @@ const secureStore: SecureStore = {
 const connectivity: Connectivity = {
   subscribe(listener) {
     const controller = new AbortController();
-    const notify = () => listener(navigator.onLine);
-    window.addEventListener('online', notify, { signal: controller.signal });
-    window.addEventListener('offline', notify, { signal: controller.signal });
-    notify();
+    window.addEventListener('online', () => listener(true), { signal: controller.signal });
+    window.addEventListener('offline', () => listener(false), { signal: controller.signal });
+    listener(navigator.onLine);
     return () => controller.abort();
   },
 };

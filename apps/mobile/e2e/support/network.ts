@@ -7,10 +7,9 @@ export interface Network {
   setOffline(isOffline: boolean): Promise<void>;
 }
 
-async function serveFromNode(route: Route): Promise<void> {
-  await route.fulfill({ response: await route.fetch() });
-}
+const OFFLINE_COOKIE = 'isOffline';
 
+/** Playwright's own offline mode would also block the app's files, and so a restart. */
 export async function controlNetwork(context: BrowserContext): Promise<Network> {
   const { app, api } = getServerUrls();
   const apiSockets: WebSocketRoute[] = [];
@@ -29,14 +28,29 @@ export async function controlNetwork(context: BrowserContext): Promise<Network> 
     },
   );
 
+  await context.addInitScript((cookieName) => {
+    Object.defineProperty(navigator, 'onLine', {
+      get: () => !document.cookie.includes(`${cookieName}=true`),
+    });
+  }, OFFLINE_COOKIE);
+  const abortRequest = (route: Route) => route.abort('internetdisconnected');
+
   return {
     async setOffline(isOffline) {
       isCurrentlyOffline = isOffline;
       if (isOffline) {
-        await context.route(`${app}/**`, serveFromNode);
+        await context.route(`${api}/**`, abortRequest);
         await Promise.all(apiSockets.splice(0).map((socket) => socket.close()));
+      } else {
+        await context.unroute(`${api}/**`, abortRequest);
       }
-      await context.setOffline(isOffline);
+      await context.addCookies([{ name: OFFLINE_COOKIE, value: String(isOffline), url: app }]);
+      for (const page of context.pages()) {
+        await page.evaluate(
+          (eventType) => window.dispatchEvent(new Event(eventType)),
+          isOffline ? 'offline' : 'online',
+        );
+      }
     },
   };
 }

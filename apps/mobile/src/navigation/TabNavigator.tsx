@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/common';
 import { textStyles, fontFamilies } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import { AnalyticsScreen } from '@/screens/analytics/AnalyticsScreen';
+import { ChatListScreen } from '@/screens/chat/ChatListScreen';
 import { InboxScreen } from '@/screens/mail/InboxScreen';
 import { NotesScreen } from '@/screens/notes/NotesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
@@ -50,6 +51,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator screenOptions={({ route }) => getOptions(route.name)}>
+      <Tab.Screen name="Chat" component={ChatListScreen} />
       <Tab.Screen name="Inbox" component={InboxScreen} />
       <Tab.Screen name="Notes" component={NotesScreen} />
       <Tab.Screen name="Analytics" component={AnalyticsScreen} />

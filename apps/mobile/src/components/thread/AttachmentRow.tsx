@@ -1,21 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { IconButton, type IconName, IconTile, Text, Touchable } from '@/components/common';
-import type { Tone } from '@/constants/colors';
+import { IconButton, Text, Touchable } from '@/components/common';
+import { FileTypeTile } from '@/components/mail/FileTypeTile';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/layout';
 import { useAttachment } from '@/hooks/mail/useAttachment';
 import { useTheme } from '@/hooks/useTheme';
 import type { EmailAttachment } from '@/types/mail';
 import { formatFileSize } from '@/utils/text';
-
-const FILE_KINDS: { typePattern: RegExp; icon: IconName; tone: Tone }[] = [
-  { typePattern: /spreadsheet|excel|csv/, icon: 'grid-outline', tone: 'success' },
-  { typePattern: /presentation|powerpoint/, icon: 'easel-outline', tone: 'warning' },
-  { typePattern: /pdf/, icon: 'document-text-outline', tone: 'error' },
-  { typePattern: /^image/, icon: 'image-outline', tone: 'primary' },
-  { typePattern: /^message/, icon: 'mail-outline', tone: 'primary' },
-  { typePattern: /calendar|ics$/, icon: 'calendar-outline', tone: 'primary' },
-];
 
 interface AttachmentRowProps {
   emailId: string;
@@ -25,7 +16,6 @@ interface AttachmentRowProps {
 export function AttachmentRow({ emailId, attachment }: AttachmentRowProps) {
   const { colors } = useTheme();
   const { isLoading, open, share } = useAttachment(emailId, attachment);
-  const kind = FILE_KINDS.find(({ typePattern }) => typePattern.test(attachment.contentType));
   const size = formatFileSize(attachment.size);
 
   return (
@@ -36,7 +26,7 @@ export function AttachmentRow({ emailId, attachment }: AttachmentRowProps) {
         onPress={open}
         style={styles.file}
       >
-        <IconTile icon={kind?.icon ?? 'document-outline'} tone={kind?.tone} />
+        <FileTypeTile contentType={attachment.contentType} />
         <View style={styles.labels}>
           <Text variant="caption" weight="medium" numberOfLines={1} ellipsizeMode="middle">
             {attachment.name}

@@ -18,7 +18,7 @@ export function MessageBody({ email }: { email: EmailItem }) {
   const { body, hasFailed, retry } = useEmailBody(email.id);
   const isOnline = useIsOnline();
 
-  if (body && (body.bodyHtml.trim() || body.quotedHtml)) {
+  if (body && (email.uniqueBodyText || body.quotedHtml || body.bodyHtml.includes('<img'))) {
     return <FormattedBody body={body} senderName={getSenderName(email)} />;
   }
   return (

@@ -33,7 +33,10 @@ export function buildBodyCss(colors: ThemeColors, colorScheme: ColorScheme): str
 
   // Senders choose colours for a white page, so the dark theme replaces all of them.
   return `${baseCss}
-    body * { color: inherit !important; background: transparent !important; }
+    body * {
+      color: inherit !important; background: transparent !important;
+      border-color: ${colors.border} !important;
+    }
     body a, body a * { color: ${colors.primaryText} !important; }
     body blockquote { color: ${colors.mutedText} !important; }
     body img { background: ${colors.onPrimary} !important; }`;
