@@ -1,6 +1,7 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 from fastapi.responses import StreamingResponse
 
 from app.routes.dependencies import Context, CurrentUser
@@ -19,6 +20,17 @@ from app.services.mail import attachments, listing, manual_sync, reading, update
 from app.services.mail.file_names import build_download_headers
 
 router = APIRouter(tags=["mail"])
+
+
+async def open_attachment(
+    context: Context, user: CurrentUser, email_id: EmailId, attachment_id: str
+) -> AsyncIterator[attachments.AttachmentDownload]:
+    # As a dependency, it closes Graph's response even when the device disconnects before the first byte.
+    async with attachments.open_attachment_download(context, user.id, email_id, attachment_id) as download:
+        yield download
+
+
+RequestedAttachment = Annotated[attachments.AttachmentDownload, Depends(open_attachment)]
 
 
 @router.get("/mail")
@@ -58,9 +70,6 @@ async def update_email_triage(
 
 
 @router.get("/mail/{email_id}/attachments/{attachment_id}", response_class=StreamingResponse)
-async def download_attachment(
-    context: Context, user: CurrentUser, email_id: EmailId, attachment_id: str
-) -> StreamingResponse:
-    download = await attachments.start_attachment_download(context, user.id, email_id, attachment_id)
+async def download_attachment(download: RequestedAttachment) -> StreamingResponse:
     headers = build_download_headers(download.attachment["name"], download.attachment["content_type"])
     return StreamingResponse(download.chunks, headers=headers)

@@ -3,6 +3,7 @@ from zoneinfo import ZoneInfo
 
 import pytest
 
+from app.integrations.graph.errors import GraphRejectedError
 from app.models.users import User
 from app.services.calendar.agenda import list_events
 
@@ -84,3 +85,14 @@ async def test_deleted_event_is_removed(member):
     member.mailbox.delete_event(graph_event.id)
 
     assert await sync_today_events(member) == []
+
+
+async def test_unreadable_calendar_does_not_fail_the_mail_sync(client, monkeypatch):
+    async def deny_access(graph, start, end):
+        raise GraphRejectedError(403, "ErrorAccessDenied")
+
+    monkeypatch.setattr("app.services.calendar.sync.fetch_events", deny_access)
+
+    response = await client.post("/mail/sync")
+
+    assert response.status_code == 200

@@ -147,6 +147,16 @@ async def test_scheduler_enqueues_a_due_mailbox_once(context, member):
     assert [request.function for request in member.jobs.requests] == [sync_mailbox]
 
 
+async def test_scheduler_starts_a_first_sync_whose_job_was_lost(context, create_member):
+    member = await create_member(is_connected=False)
+    await member.connect_mailbox()
+    member.jobs.requests.clear()
+
+    await schedule_mailbox_syncs(context)
+
+    assert [request.function for request in member.jobs.requests] == [sync_mailbox]
+
+
 async def test_scheduler_skips_a_mailbox_that_just_synced(context, member):
     await schedule_mailbox_syncs(context)
 

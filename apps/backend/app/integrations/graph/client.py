@@ -129,7 +129,7 @@ def parse_response(response: httpx.Response, resource_class: type[Resource]) -> 
         raise GraphUnavailableError(f"Graph's response is not a valid {resource_class.__name__}") from None
 
 
-def _get_backoff(error: Exception) -> bool | float:
+def _get_backoff(error: BaseException) -> bool | float:
     if isinstance(error, GraphThrottledError):
         if error.retry_after_seconds is None:
             return True

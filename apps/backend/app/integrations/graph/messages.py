@@ -38,7 +38,7 @@ async def fetch_message_page(graph: GraphClient, link: str) -> MessagePage:
     return await graph.get(link, MessagePage, headers={"Prefer": f"odata.maxpagesize={PAGE_SIZE}"})
 
 
-def _is_update_conflict(error: Exception) -> bool:
+def _is_update_conflict(error: BaseException) -> bool:
     return isinstance(error, GraphRejectedError) and error.status_code in (
         httpx.codes.CONFLICT,
         httpx.codes.PRECONDITION_FAILED,

@@ -3,11 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
+import structlog
 from sqlmodel import col, select
 
 from app.clock import get_utc_now
 from app.integrations.graph.calendar import fetch_events
 from app.integrations.graph.client import GraphClient
+from app.integrations.graph.errors import GraphError, GraphThrottledError
 from app.integrations.graph.resources import GraphEvent
 from app.models.events import CalendarEvent, EventAttendee
 from app.services.mail.conversion import EMPTY_SUBJECT, convert_recipient, normalize_line
@@ -19,12 +21,21 @@ FUTURE_DAY_COUNT = 9
 MAX_ATTENDEE_COUNT = 100
 PRIVATE_SENSITIVITIES = {"personal", "private", "confidential"}
 
+logger = structlog.get_logger()
+
 
 async def sync_calendar(lease: SyncLease, graph: GraphClient) -> None:
     midnight = get_utc_now().replace(hour=0, minute=0, second=0, microsecond=0)
-    graph_events = await fetch_events(
-        graph, midnight - timedelta(days=PAST_DAY_COUNT), midnight + timedelta(days=FUTURE_DAY_COUNT)
-    )
+    try:
+        graph_events = await fetch_events(
+            graph, midnight - timedelta(days=PAST_DAY_COUNT), midnight + timedelta(days=FUTURE_DAY_COUNT)
+        )
+    except GraphThrottledError:
+        raise
+    except GraphError as error:
+        # The stored events stay, and mail keeps syncing for a user whose calendar cannot be read.
+        logger.warning("calendar_not_synced", reason=str(error))
+        return
     events = {event.id: _convert_event(event, lease.user_id) for event in graph_events if _is_attended(event)}
     async with lease.context.database.read() as session:
         stored_events = await session.exec(

@@ -2,10 +2,9 @@
 
 import mimetypes
 from collections.abc import AsyncIterator, Iterable
+from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
 from uuid import UUID
-
-import httpx
 
 from app.context import AppContext
 from app.errors import NotFoundError
@@ -48,9 +47,10 @@ def describe_listed_attachments(attachments: Iterable[GraphAttachment], html: st
     return [describe_attachment(file) for file in files if file.id not in inline_ids]
 
 
-async def start_attachment_download(
+@asynccontextmanager
+async def open_attachment_download(
     context: AppContext, user_id: UUID, email_id: str, attachment_id: str
-) -> AttachmentDownload:
+) -> AsyncIterator[AttachmentDownload]:
     async with context.database.read() as session:
         email = await session.get(EmailItem, (user_id, email_id))
     attachments = email.attachments if email else []
@@ -63,12 +63,5 @@ async def start_attachment_download(
             response = await open_attachment_stream(graph, email_id, attachment_id)
         except GraphNotFoundError as error:
             raise AttachmentNotFoundError from error
-    return AttachmentDownload(attachment, _read_chunks(response))
-
-
-async def _read_chunks(response: httpx.Response) -> AsyncIterator[bytes]:
-    try:
-        async for chunk in response.aiter_bytes():
-            yield chunk
-    finally:
-        await response.aclose()
+    async with aclosing(response):
+        yield AttachmentDownload(attachment, response.aiter_bytes())

@@ -23,10 +23,12 @@ from app.services.mail.follow_ups import asks_for_answer, compute_follow_up_time
 from app.services.mail.message_kinds import is_automatic_mail, is_forward, is_reply
 from app.services.mail.search_terms import build_search_entry
 from app.services.mail_content import extract_unique_text
+from app.services.mail_content.document import MAX_HTML_CHARACTERS
 
 UNKNOWN_SENDER_NAME = "Unknown sender"
 EMPTY_SUBJECT = "(No subject)"
-MAX_HTML_LENGTH = 2_000_000
+# One character past the parser's limit, which makes it tell the reader that the message is cut.
+MAX_HTML_LENGTH = MAX_HTML_CHARACTERS + 1
 MAX_UNIQUE_TEXT_LENGTH = 50_000
 MAX_HEADER_LENGTH = 1_000
 PREVIEW_LENGTH = 255

@@ -13,13 +13,14 @@ async def prefetch(items: AsyncIterator[Item]) -> AsyncIterator[AsyncIterator[It
     async def produce_item() -> Item | None:
         return await anext(items, None)
 
+    next_item = asyncio.create_task(produce_item())
+
     async def iterate_items() -> AsyncIterator[Item]:
         nonlocal next_item
         while (item := await next_item) is not None:
             next_item = asyncio.create_task(produce_item())
             yield item
 
-    next_item = asyncio.create_task(produce_item())
     try:
         yield iterate_items()
     finally:

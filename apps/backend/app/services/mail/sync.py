@@ -6,7 +6,7 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, or_, select, update
+from sqlmodel import col, literal, or_, select, update
 
 from app.clock import get_utc_now
 from app.context import AppContext
@@ -43,22 +43,24 @@ async def backfill_mailbox(context: AppContext, user_id: UUID) -> None:
 async def schedule_mailbox_syncs(context: AppContext) -> None:
     """Enqueue the syncs that are due, including those whose job was lost or whose worker died."""
     now = get_utc_now()
-    async with context.database.write() as transaction:
-        due_user_ids = await transaction.session.exec(
-            select(MailConnection.user_id)
-            .outerjoin(MailboxSync, col(MailboxSync.user_id) == MailConnection.user_id)
-            .where(
-                MailConnection.status == MailConnectionStatus.CONNECTED,
-                or_(col(MailboxSync.next_sync_at).is_(None), col(MailboxSync.next_sync_at) <= now),
-            )
+    next_sync_at = now + SYNC_INTERVAL
+    due_mailboxes = (
+        select(MailConnection.user_id, literal(now), literal(next_sync_at))
+        .outerjoin(MailboxSync, col(MailboxSync.user_id) == MailConnection.user_id)
+        .where(
+            MailConnection.status == MailConnectionStatus.CONNECTED,
+            or_(col(MailboxSync.next_sync_at).is_(None), col(MailboxSync.next_sync_at) <= now),
         )
-        for user_id in due_user_ids:
-            # Without this, workers that fall behind would receive the same mailbox at every run.
-            await transaction.session.exec(
-                insert(MailboxSync)
-                .values(user_id=user_id, locked_until=now, next_sync_at=now + SYNC_INTERVAL)
-                .on_conflict_do_update(index_elements=["user_id"], set_={"next_sync_at": now + SYNC_INTERVAL})
-            )
+    )
+    async with context.database.write() as transaction:
+        # Postponing keeps workers that fall behind from receiving the same mailbox at every run.
+        postponed_rows = await transaction.session.exec(
+            insert(MailboxSync)
+            .from_select(["user_id", "locked_until", "next_sync_at"], due_mailboxes)
+            .on_conflict_do_update(index_elements=["user_id"], set_={"next_sync_at": next_sync_at})
+            .returning(col(MailboxSync.user_id))
+        )
+        for user_id in postponed_rows.scalars():
             transaction.enqueue(sync_mailbox, user_id)
 
 
@@ -108,7 +110,7 @@ async def _sync_folders_and_calendar(lease: SyncLease, *, is_backfill: bool) -> 
         for folder in MailFolder
     ]
     calendar_tasks = [] if is_backfill else [asyncio.create_task(sync_calendar(lease, graph))]
-    # Every part runs to its end, so a failing calendar does not hold back mail.
+    # Every part ends before an error is raised, so that none of them outlives the lease.
     for result in await asyncio.gather(*folder_tasks, *calendar_tasks, return_exceptions=True):
         if isinstance(result, BaseException):
             raise result
