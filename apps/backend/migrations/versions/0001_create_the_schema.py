@@ -371,6 +371,9 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_read_pending"),
     )
     op.create_index(
+        "ix_emails_sender", "emails", ["user_id", sa.literal_column("lower(from_address)")], unique=False
+    )
+    op.create_index(
         "ix_emails_triage_retry",
         "emails",
         ["triage_retry_at"],
@@ -392,6 +395,13 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_emails_user_id_received_at_id"), "emails", ["user_id", "received_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_emails_user_id_snoozed_until"),
+        "emails",
+        ["user_id", "snoozed_until"],
+        unique=False,
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
     )
     op.create_index(op.f("ix_emails_user_id_thread_id"), "emails", ["user_id", "thread_id"], unique=False)
     op.create_index(
@@ -816,6 +826,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_emails_user_id_version"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_triage_handled_received_at_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_thread_id"), table_name="emails")
+    op.drop_index(
+        op.f("ix_emails_user_id_snoozed_until"),
+        table_name="emails",
+        postgresql_where=sa.text("snoozed_until IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_emails_user_id_received_at_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_internet_message_id"), table_name="emails")
     op.drop_index(
@@ -826,6 +841,7 @@ def downgrade() -> None:
     op.drop_index(
         "ix_emails_triage_retry", table_name="emails", postgresql_where=sa.text("triage_retry_at IS NOT NULL")
     )
+    op.drop_index("ix_emails_sender", table_name="emails")
     op.drop_index("ix_emails_read_pending", table_name="emails", postgresql_where=sa.text("is_read_pending"))
     op.drop_index("ix_emails_pending", table_name="emails", postgresql_where=sa.text("triage = 'pending'"))
     op.drop_table("emails")
