@@ -43,6 +43,12 @@ def register_error_handlers(api: FastAPI) -> None:
         logger.error("database_unavailable", exc_info=error)
         return await handle_app_error(request, DatabaseUnavailableError(retry_after_seconds=1))
 
+    @api.exception_handler(sqlalchemy_errors.DataError)
+    async def handle_unstorable_value(_request: Request, error: Exception) -> JSONResponse:
+        logger.warning("value_refused", exc_info=error)
+        message = "A value contains a NUL character or is out of range."
+        return _build_response(HTTPStatus.UNPROCESSABLE_ENTITY, "validation_failed", message)
+
     @api.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
         return _build_response(HTTPStatus.INTERNAL_SERVER_ERROR, "internal_error", "The server failed.")

@@ -49,7 +49,10 @@ async def _receive_token(websocket: WebSocket) -> str:
     """The token travels in the first frame, because proxies log URLs."""
     try:
         async with asyncio.timeout(AUTHENTICATION_TIMEOUT_SECONDS):
-            return AuthenticationFrame.model_validate_json(await websocket.receive_text()).token
+            frame = await websocket.receive()
+        if frame["type"] == "websocket.disconnect":
+            raise WebSocketDisconnect
+        return AuthenticationFrame.model_validate_json(frame.get("text") or "").token
     except (TimeoutError, ValidationError) as error:
         raise InvalidTokenError from error
 
@@ -75,6 +78,8 @@ async def _serve_socket(websocket: WebSocket, context: AppContext, token: str) -
 async def _forward_events(
     websocket: WebSocket, context: AppContext, token: str, events: asyncio.Queue[Event]
 ) -> None:
+    # Access that ended between the first check and the subscription has no event.
+    await authenticate_token(context, token)
     await websocket.send_json({"type": "ready"})
     while True:
         event = await events.get()

@@ -54,3 +54,9 @@ async def test_characters_that_postgresql_cannot_store_are_removed(client):
     )
 
     assert response.json()["signature"] == "Alex"
+
+
+async def test_nul_character_in_a_path_is_refused(client):
+    response = await client.post("/mail/threads/a%00b/summary")
+
+    assert (response.status_code, response.json()["code"]) == (422, "validation_failed")

@@ -63,3 +63,10 @@ async def test_socket_past_the_limit_is_refused(member, open_socket):
         await (await open_socket(member.token)).recv()
 
     assert await wait_for_close_code(await open_socket(member.token)) == 4429
+
+
+async def test_binary_first_frame_closes_the_socket(api_url):
+    async with connect(f"{api_url.replace('http', 'ws')}/ws", proxy=None) as socket:
+        await socket.send(b"token")
+
+        assert await wait_for_close_code(socket) == 4401

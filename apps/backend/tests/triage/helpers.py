@@ -24,13 +24,10 @@ async def sync_one_email(member, **fields):
 
 
 @asynccontextmanager
-async def hold_triage_call(member, fake_model):
+async def hold_triage_call(member, fake_model, **output):
     """Sync, and run the block while the model call, which will answer FYI, is in flight."""
-    fake_model.queue_responses(
-        ScriptedResponse(
-            task="triage", content='{"group": "fyi", "reason": "Held."}', content_after_resume=""
-        )
-    )
+    content = {"group": "fyi", "reason": "Held.", **output}
+    fake_model.queue_responses(ScriptedResponse(task="triage", content=content, content_after_resume=""))
     sync_task = asyncio.create_task(member.sync_mail())
     await wait_until(lambda: fake_model.find_requests("triage"))
     yield

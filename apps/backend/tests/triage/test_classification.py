@@ -165,3 +165,27 @@ async def test_unclassified_mail_records_no_activity(member, context, fake_model
     await sync_one_email(member)
 
     assert await list_activity_types(context) == []
+
+
+async def test_long_reason_without_spaces_keeps_its_start(member, fake_model):
+    script_triage(fake_model, reason="予算" * 150)
+
+    email = await sync_one_email(member)
+
+    assert email["triageReason"] == ("予算" * 100)[:199] + "…"
+
+
+async def test_meeting_response_with_a_question_reaches_the_model(member, fake_model):
+    member.mailbox.deliver_mime(
+        b"From: maya@partner.example\r\nSubject: Declined: Review\r\n"
+        b"Content-Type: multipart/alternative; boundary=part\r\n\r\n"
+        b"--part\r\nContent-Type: text/plain\r\n\r\nCan you move it?\r\n"
+        b"--part\r\nContent-Type: text/calendar; method=REPLY\r\n\r\n"
+        b"BEGIN:VCALENDAR\r\nMETHOD:REPLY\r\nBEGIN:VEVENT\r\n"
+        b"ATTENDEE;PARTSTAT=DECLINED:mailto:maya@partner.example\r\nEND:VEVENT\r\nEND:VCALENDAR\r\n"
+        b"--part--\r\n"
+    )
+
+    await member.sync_mail()
+
+    assert fake_model.request_count == 1

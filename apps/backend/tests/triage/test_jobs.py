@@ -130,3 +130,18 @@ async def test_mail_of_a_killed_job_is_classified_after_its_lease_expires(member
     await run_recovery_after(context, timedelta(minutes=2))
 
     assert (await get_email(member, message))["triage"] == "needs_action"
+
+
+async def test_mail_that_is_erased_while_it_waits_does_not_reach_the_model(member, fake_model):
+    held_response = ScriptedResponse(content={"group": "fyi", "reason": "Held."}, content_after_resume="")
+    fake_model.queue_responses(*[held_response] * MAX_CONCURRENT_MODEL_CALLS)
+    for _ in range(MAX_CONCURRENT_MODEL_CALLS + 1):
+        member.mailbox.deliver()
+    sync_task = asyncio.create_task(member.sync_mail())
+    await wait_until(lambda: fake_model.request_count == MAX_CONCURRENT_MODEL_CALLS)
+
+    await member.client.delete("/mail/connect")
+    fake_model.resume_responses()
+    await sync_task
+
+    assert fake_model.request_count == MAX_CONCURRENT_MODEL_CALLS

@@ -11,6 +11,8 @@ AUTOMATIC_REPLY_SUBJECT_PATTERN = re.compile(
     re.IGNORECASE,
 )
 READ_RECEIPT_TEXT_PATTERN = re.compile(r"was read on|was deleted without being read")
+# A question mark inside a link is followed by its query.
+QUESTION_PATTERN = re.compile(r"\?(?!\w)|？")
 MEETING_MESSAGES_THAT_REACH_THE_MODEL = (None, "none", "meetingRequest", "meetingCancelled")
 
 
@@ -21,7 +23,7 @@ def classify_automatic_mail(email: EmailItem) -> TriageResult | None:
         return TriageResult(Triage.NEEDS_ACTION, "A message that you sent could not be delivered.")
     if _is_read_receipt(email):
         return TriageResult(Triage.FYI, f"A read receipt from {sender}.")
-    if email.meeting_message_type not in MEETING_MESSAGES_THAT_REACH_THE_MODEL:
+    if _is_meeting_response(email) and not QUESTION_PATTERN.search(email.unique_body_text):
         return TriageResult(Triage.FYI, f"{sender} responded to your meeting invitation.")
     if is_automatic_reply(email):
         return TriageResult(Triage.FYI, f"An automatic reply from {sender}.")
@@ -34,6 +36,10 @@ def is_automatic_reply(email: EmailItem) -> bool:
         or "x-autoreply" in email.triage_headers
         or bool(AUTOMATIC_REPLY_SUBJECT_PATTERN.match(email.subject))
     )
+
+
+def _is_meeting_response(email: EmailItem) -> bool:
+    return email.meeting_message_type not in MEETING_MESSAGES_THAT_REACH_THE_MODEL
 
 
 def _is_bounce(email: EmailItem) -> bool:

@@ -1,6 +1,5 @@
 """Classifies one thread with one model call."""
 
-import textwrap
 from collections.abc import Sequence
 from datetime import date, datetime, time
 from typing import Literal
@@ -13,6 +12,7 @@ from app.ai.errors import ModelRateLimitedError
 from app.ai.language_model import LanguageModel
 from app.ai.memory_ranking import select_relevant_memories
 from app.ai.prompting import render_prompt
+from app.ai.token_budget import ELLIPSIS, take_within_budget
 from app.models.emails import EmailItem, Triage
 from app.models.users import User
 from app.services.memories.retrieval import KnownFact
@@ -24,6 +24,7 @@ MAX_FACT_COUNT = 5
 MAX_EARLIER_MAIL_COUNT = 2
 MAX_REASON_LENGTH = 200
 MAX_RETRY_AFTER_SECONDS = 10
+MAX_FACT_TOKENS = 500
 # The instructions and the facts.
 RESERVED_TOKENS = 1_300
 END_OF_DAY = time(23, 59)
@@ -52,17 +53,23 @@ async def classify_thread(
     mails = describe_mails([*earlier_emails, *new_emails], user, model.max_prompt_tokens - RESERVED_TOKENS)
     earlier_mails, new_mails = mails[: len(earlier_emails)], mails[len(earlier_emails) :]
     query = " ".join(f"{mail.sender} {mail.subject} {mail.text}" for mail in new_mails)
-    facts = select_relevant_memories(known_facts, query, MAX_FACT_COUNT)
+    relevant_facts = select_relevant_memories(known_facts, query, MAX_FACT_COUNT)
+    fact_texts = take_within_budget((known.fact for known in relevant_facts), MAX_FACT_TOKENS)
+    facts = relevant_facts[: len(fact_texts)]
 
-    output = await request_triage(
-        model, new_mails, earlier_mails, [fact.fact for fact in facts], user.display_name, user.email
-    )
+    output = await request_triage(model, new_mails, earlier_mails, fact_texts, user.display_name, user.email)
     return TriageResult(
         triage=Triage(output.group),
-        reason=textwrap.shorten(clean_text(output.reason), MAX_REASON_LENGTH, placeholder="…"),
+        reason=_shorten_reason(output.reason),
         due_at=parse_deadline(output.deadline, ZoneInfo(user.timezone)),
         memory_ids=[fact.id for number, fact in enumerate(facts, 1) if number in output.memory_numbers],
     )
+
+
+def _shorten_reason(reason: str) -> str:
+    """Cuts by characters, because Chinese and Japanese have no spaces to cut at."""
+    line = " ".join(clean_text(reason).split())
+    return line if len(line) <= MAX_REASON_LENGTH else line[: MAX_REASON_LENGTH - 1].rstrip() + ELLIPSIS
 
 
 def _get_retry_delay(error: BaseException) -> bool | float:

@@ -23,7 +23,7 @@ from app.services.memories.retrieval import KnownFact, list_known_facts
 from app.services.triage.automatic_mail import classify_automatic_mail
 from app.services.triage.batches import DueThread, has_due_mail, load_due_threads
 from app.services.triage.classifier import classify_thread, get_max_new_mail_count
-from app.services.triage.leases import lease_triage
+from app.services.triage.leases import lease_triage, renew_lease_for_emails
 from app.services.triage.results import TriageResult, build_due_condition, store_failure, store_result
 from app.services.triage.sender_rules import build_rule_result, load_sender_rules
 
@@ -41,6 +41,7 @@ logger = structlog.get_logger()
 @dataclass(frozen=True)
 class _Batch:
     user: User
+    lease_holder_id: UUID
     rules_by_address: dict[str, SenderRule]
     known_facts: list[KnownFact]
     call_semaphore: asyncio.Semaphore = field(
@@ -54,10 +55,10 @@ async def triage_pending_mail(context: AppContext, user_id: UUID) -> None:
         user = await session.get(User, user_id)
     if user is None or user.status is UserStatus.REMOVED:
         return
-    async with lease_triage(context, user_id) as has_lease:
-        if not has_lease:
+    async with lease_triage(context, user_id) as lease_holder_id:
+        if lease_holder_id is None:
             return
-        await _triage_batch(context, user)
+        await _triage_batch(context, user, lease_holder_id)
     # Checked after the release, because a job that found the lease taken has left its mail to this one.
     async with context.database.read() as session:
         is_unfinished = await has_due_mail(session, user_id)
@@ -77,11 +78,14 @@ async def enqueue_overdue_triage(context: AppContext) -> None:
         await context.jobs.enqueue(JobRequest(triage_mail_backlog, (user_id,)))
 
 
-async def _triage_batch(context: AppContext, user: User) -> None:
+async def _triage_batch(context: AppContext, user: User, lease_holder_id: UUID) -> None:
     async with context.database.read() as session:
         threads = await load_due_threads(session, user.id)
         batch = _Batch(
-            user, await load_sender_rules(session, user.id), await list_known_facts(session, user.id)
+            user,
+            lease_holder_id,
+            await load_sender_rules(session, user.id),
+            await list_known_facts(session, user.id),
         )
     async with asyncio.TaskGroup() as task_group:
         for thread in threads:
@@ -120,6 +124,10 @@ async def _triage_with_model(
 ) -> None:
     try:
         async with batch.call_semaphore:
+            # The wait for a slot can be long, and mail that was erased meanwhile must not reach the model.
+            emails = earlier_emails + new_emails
+            if not await renew_lease_for_emails(context, batch.user.id, batch.lease_holder_id, emails):
+                return
             result = await classify_thread(
                 context.model, batch.user, new_emails, earlier_emails, batch.known_facts
             )

@@ -1,23 +1,24 @@
 """Lets one triage job run per user, which bounds model calls and keeps a thread from being sent twice."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Sequence
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import col, delete
+from sqlmodel import col, delete, func, select, update
 
 from app.clock import get_utc_now
 from app.context import AppContext
+from app.models.emails import EmailItem
 from app.models.triage import TriageLease
 
 LEASE_DURATION = timedelta(minutes=2)
 
 
 @asynccontextmanager
-async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[bool]:
-    """Yield whether this job holds the lease. A killed job's lease expires."""
+async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[UUID | None]:
+    """Yield the holder id, or None if another job holds the lease. A killed job's lease expires."""
     now = get_utc_now()
     holder_id = uuid4()
     lease = {"holder_id": holder_id, "expires_at": now + LEASE_DURATION}
@@ -31,7 +32,7 @@ async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[bool
             .returning(col(TriageLease.holder_id))
         )
     try:
-        yield acquired_id == holder_id
+        yield acquired_id
     finally:
         async with context.database.write() as transaction:
             await transaction.session.exec(
@@ -39,3 +40,21 @@ async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[bool
                     col(TriageLease.user_id) == user_id, col(TriageLease.holder_id) == holder_id
                 )
             )
+
+
+async def renew_lease_for_emails(
+    context: AppContext, user_id: UUID, holder_id: UUID, emails: Sequence[EmailItem]
+) -> bool:
+    """Return False if another job took the lease, or if one of `emails` was deleted since it was loaded."""
+    stored_count = select(func.count()).where(
+        col(EmailItem.user_id) == user_id, col(EmailItem.id).in_([email.id for email in emails])
+    )
+    async with context.database.read() as session:
+        renewal = await session.exec(
+            update(TriageLease)
+            .filter_by(user_id=user_id, holder_id=holder_id)
+            .where(stored_count.scalar_subquery() == len(emails))
+            .values(expires_at=get_utc_now() + LEASE_DURATION)
+            .execution_options(synchronize_session=False)
+        )
+    return renewal.rowcount > 0

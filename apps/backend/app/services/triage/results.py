@@ -1,7 +1,7 @@
 """Stores what triage decided."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -14,6 +14,7 @@ from app.models.activity import ActivityType
 from app.models.emails import EmailItem, Triage, TriageSource
 from app.models.mail_connections import MailConnection
 from app.services.activity import record_activity
+from app.services.triage.memory_reasons import DELETED_MEMORY_REASON, is_any_memory_deleted
 
 NOT_CLASSIFIED_REASON = "Not classified"
 FIRST_RETRY_DELAY = timedelta(seconds=30)
@@ -44,6 +45,8 @@ def build_due_condition() -> ColumnElement[bool]:
 async def store_result(
     transaction: UserTransaction, emails: Sequence[EmailItem], result: TriageResult
 ) -> None:
+    if result.memory_ids and await is_any_memory_deleted(transaction, result.memory_ids):
+        result = replace(result, reason=DELETED_MEMORY_REASON, memory_ids=[])
     updated_emails = await _update_due_emails(transaction, emails, result, retry_at=None, failure_count=0)
     connected_at = await transaction.session.scalar(
         select(MailConnection.connected_at).where(MailConnection.user_id == transaction.user_id)

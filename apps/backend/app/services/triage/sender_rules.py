@@ -66,6 +66,7 @@ async def _move_open_mail(transaction: UserTransaction, rule: SenderRule) -> Non
             triage_reason=result.reason,
             triage_memory_ids=[],
             triage_retry_at=None,
+            due_at=None,
             version=transaction.version,
         )
     )

@@ -43,8 +43,10 @@ async def summarize_thread(context: AppContext, user: User, thread_id: str) -> T
         message_count=len(emails),
     )
     async with context.database.write_for_user(user.id) as transaction:
-        # The mailbox may have been disconnected during the model call, and its text must not come back.
-        await _load_thread(transaction.session, user.id, thread_id)
+        # The text of mail that was erased during the model call must not come back.
+        stored_emails = await _load_thread(transaction.session, user.id, thread_id)
+        if {email.id for email in emails} - {email.id for email in stored_emails}:
+            raise SummaryUnavailableError
         summary = await transaction.session.merge(summary)
         transaction.save(summary)
     return summary
