@@ -68,11 +68,11 @@ services:
 
   worker:
     <<: *worker
-    command: celery --app app.worker worker --queues default --concurrency 4
+    command: celery --app app.worker worker --queues default --concurrency 4 --without-gossip --without-mingle
 
   backfill-worker:
     <<: *worker
-    command: celery --app app.worker worker --queues backfill --concurrency 2
+    command: celery --app app.worker worker --queues backfill --concurrency 2 --without-gossip --without-mingle
 
   scheduler:
     <<: *server

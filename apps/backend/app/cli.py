@@ -7,6 +7,7 @@ import typer
 
 from app.api import create_routed_api
 from app.commands import configuration, feedback, organizations, token_keys, triage_evaluation
+from app.config.logging import configure_logging
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 for module in (organizations, configuration, feedback, token_keys, triage_evaluation):
@@ -20,4 +21,5 @@ def write_openapi(output_path: Path) -> None:
 
 
 if __name__ == "__main__":
+    configure_logging()
     cli()

@@ -4,6 +4,7 @@ import logging
 import traceback
 
 import structlog
+from stamina.instrumentation import RetryDetails, set_on_retry_hooks
 from structlog.typing import EventDict, WrappedLogger
 
 # These libraries log URLs, job arguments and exception messages, which can carry tokens or user text.
@@ -21,6 +22,16 @@ def redact_exception(_logger: WrappedLogger, _method_name: str, event: EventDict
             for frame in traceback.extract_tb(error.__traceback__)
         ]
     return event
+
+
+def log_retry(details: RetryDetails) -> None:
+    """Replaces stamina's default record, which contains the call's arguments."""
+    structlog.get_logger().warning(
+        "retry_scheduled",
+        function=details.name,
+        retry_number=details.retry_num,
+        exception_type=type(details.caused_by).__qualname__,
+    )
 
 
 def configure_logging() -> None:
@@ -44,6 +55,8 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
+    logging.captureWarnings(True)
+    set_on_retry_hooks([log_retry])
     for logger_name in SILENCED_LOGGERS:
         logging.getLogger(logger_name).setLevel(logging.CRITICAL + 1)
     for logger_name in ("uvicorn", "uvicorn.error"):

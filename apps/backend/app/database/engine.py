@@ -1,4 +1,8 @@
-from sqlalchemy import URL, make_url
+from selectors import EVENT_READ, DefaultSelector
+
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.engine import AdaptedConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 
 
@@ -8,7 +12,7 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         build_engine_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -16,3 +20,13 @@ def create_database_engine(database_url: str, pool_size: int) -> AsyncEngine:
         # A prepared statement gets a generic plan that ignores the search words, and runs five times slower.
         connect_args={"prepare_threshold": None},
     )
+    event.listen(engine.sync_engine, "checkout", _replace_closed_connection)
+    return engine
+
+
+def _replace_closed_connection(connection: AdaptedConnection, *_pool_objects: object) -> None:
+    """An idle connection is readable only once PostgreSQL has closed it. pool_pre_ping would cost a query."""
+    with DefaultSelector() as selector:
+        selector.register(connection.driver_connection.fileno(), EVENT_READ)
+        if selector.select(timeout=0):
+            raise DisconnectionError

@@ -30,6 +30,9 @@ def measure_sync_lag(database_url: str) -> float:
     query = select(func.min(func.coalesce(MailConnection.last_sync_at, MailConnection.connected_at))).where(
         MailConnection.status == MailConnectionStatus.CONNECTED
     )
-    with create_engine(build_engine_url(database_url), poolclass=NullPool).connect() as connection:
+    engine = create_engine(
+        build_engine_url(database_url), poolclass=NullPool, connect_args={"connect_timeout": TIMEOUT_SECONDS}
+    )
+    with engine.connect() as connection:
         oldest_sync_at = connection.scalar(query)
     return (get_utc_now() - oldest_sync_at).total_seconds() if oldest_sync_at else 0

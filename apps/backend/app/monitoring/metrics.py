@@ -3,15 +3,20 @@
 import os
 from collections.abc import Iterator
 
+import structlog
 from prometheus_client import REGISTRY, CollectorRegistry, start_http_server
 from prometheus_client.core import GaugeMetricFamily
 from prometheus_client.multiprocess import MultiProcessCollector
 from prometheus_client.registry import Collector
+from redis import RedisError
+from sqlalchemy.exc import OperationalError
 
 from app.config.settings import Settings
 from app.monitoring.backlog import measure_queue_ages, measure_sync_lag
 
 MULTIPROCESS_VARIABLE = "PROMETHEUS_MULTIPROC_DIR"
+
+logger = structlog.get_logger()
 
 
 class BacklogCollector(Collector):
@@ -25,6 +30,14 @@ class BacklogCollector(Collector):
         return iter(())
 
     def collect(self) -> Iterator[GaugeMetricFamily]:
+        """Omits a gauge whose server is down, so that an outage does not hide the other metrics."""
+        for build_gauge in (self._build_queue_age, self._build_sync_lag):
+            try:
+                yield build_gauge()
+            except (RedisError, OperationalError) as error:
+                logger.warning("metric_not_measured", exc_info=error)
+
+    def _build_queue_age(self) -> GaugeMetricFamily:
         queue_age = GaugeMetricFamily(
             "clearday_queue_age_seconds", "Age of the oldest waiting job.", labels=["queue"]
         )
@@ -32,8 +45,10 @@ class BacklogCollector(Collector):
             self._settings.broker_url.get_secret_value()
         ).items():
             queue_age.add_metric([queue_name], age_seconds)
-        yield queue_age
-        yield GaugeMetricFamily(
+        return queue_age
+
+    def _build_sync_lag(self) -> GaugeMetricFamily:
+        return GaugeMetricFamily(
             "clearday_sync_lag_seconds",
             "Time since the least recently synced connected mailbox was synced.",
             measure_sync_lag(self._settings.database_url.get_secret_value()),

@@ -6,7 +6,7 @@ from collections.abc import Callable
 from functools import cache
 
 import structlog
-from celery import Celery, signals
+from celery import Celery, current_task, signals
 from kombu.exceptions import OperationalError
 
 from app.context import AppContext
@@ -14,12 +14,16 @@ from app.jobs import JobArgument, JobFunction, JobQueue, JobQueueName, JobReques
 from app.monitoring.backlog import ENQUEUE_TIME_HEADER
 from app.tasks.registry import JOB_DEFINITIONS
 
+REQUEST_ID_HEADER = "request_id"
+BROKER_TIMEOUT_SECONDS = 5
+
 logger = structlog.get_logger()
 
 
 @signals.before_task_publish.connect
-def record_enqueue_time(headers: dict[str, object], **_signal_arguments: object) -> None:
+def add_monitoring_headers(headers: dict[str, object], **_signal_arguments: object) -> None:
     headers[ENQUEUE_TIME_HEADER] = time.time()
+    headers[REQUEST_ID_HEADER] = structlog.contextvars.get_contextvars().get("request_id")
 
 
 class CeleryJobQueue:
@@ -43,10 +47,20 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
     celery = Celery("clearday", broker=broker_url)
     celery.conf.update(
         task_default_queue=JobQueueName.DEFAULT.value,
+        task_routes={job.function.__name__: {"queue": job.queue.value} for job in JOB_DEFINITIONS},
         task_ignore_result=True,
         worker_prefetch_multiplier=1,
+        # Affects no job here, as none is acknowledged late. Celery warns at each reconnection without it.
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
+        broker_transport_options={
+            # With it, a worker that holds a delayed job exits when Redis restarts (Celery 5.7.0).
+            # It only redelivers a dead worker's jobs, which the periodic jobs already do.
+            "ack_emulation": False,
+            "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
+        },
     )
 
     @cache
@@ -57,13 +71,15 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
     def build_task(function: JobFunction) -> Callable[..., None]:
         def run_task(*arguments: JobArgument) -> None:
             runner, context = get_process_runtime()
-            runner.run(_run_job(function, context, arguments))
+            # A periodic job has no request, so its own id groups the records that it causes.
+            request_id = current_task.request.get(REQUEST_ID_HEADER) or current_task.request.id
+            runner.run(_run_job(function, context, arguments, request_id))
 
         return run_task
 
     for job in JOB_DEFINITIONS:
         name = job.function.__name__
-        task = celery.task(name=name, queue=job.queue.value, shared=False)(build_task(job.function))
+        task = celery.task(name=name, shared=False)(build_task(job.function))
         if job.interval:
             # A run that is still queued when the next one is due has nothing left to do.
             interval_seconds = job.interval.total_seconds()
@@ -71,8 +87,10 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
     return celery
 
 
-async def _run_job(function: JobFunction, context: AppContext, arguments: tuple[JobArgument, ...]) -> None:
-    with structlog.contextvars.bound_contextvars(job=function.__name__):
+async def _run_job(
+    function: JobFunction, context: AppContext, arguments: tuple[JobArgument, ...], request_id: str
+) -> None:
+    with structlog.contextvars.bound_contextvars(job=function.__name__, request_id=request_id):
         try:
             await function(context, *arguments)
         except Exception as error:

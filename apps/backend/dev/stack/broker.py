@@ -31,6 +31,7 @@ def create_dev_celery(settings: Settings) -> Celery:
             .set(drivername="postgresql")
             .render_as_string(hide_password=False),
             broker_transport=f"{__name__}:{PostgresTransport.__name__}",
+            broker_transport_options={},
             # This transport stalls with a prefetch limit, and has no broadcast for remote control.
             worker_prefetch_multiplier=0,
             worker_enable_remote_control=False,
