@@ -44,7 +44,9 @@ def build_fake_environment(api_url: str, fakes_url: str, smtp_port: int) -> dict
 def create_mail_consent_client(settings: Settings) -> MailConsentClient:
     authority_url = settings.microsoft_authority_url.replace("http://", "https://")
     # The transport never negotiates TLS, so it skips loading the certificate store.
-    http_client = httpx.Client(transport=PlainHttpTransport(verify=False))
+    # It keeps no connection, because nothing closes this client.
+    transport = PlainHttpTransport(verify=False, limits=httpx.Limits(max_keepalive_connections=0))
+    http_client = httpx.Client(transport=transport)
     return MailConsentClient(
         settings.model_copy(update={"microsoft_authority_url": authority_url}), http_client
     )

@@ -1,5 +1,6 @@
 import asyncio
 import socket
+import ssl
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager
 
@@ -43,9 +44,10 @@ def get_listener_port(listener: socket.socket) -> int:
     return int(listener.getsockname()[1])
 
 
-def build_server_config(api: ASGIApp) -> uvicorn.Config:
+def build_server_config(api: ASGIApp, tls_context: ssl.SSLContext | None = None) -> uvicorn.Config:
     return uvicorn.Config(
         api,
+        ssl_context_factory=(lambda _config, _create_default: tls_context) if tls_context else None,
         log_config=None,
         access_log=False,
         # With the LAN option, the stack's own requests no longer come from the loopback address.
@@ -56,9 +58,11 @@ def build_server_config(api: ASGIApp) -> uvicorn.Config:
 
 
 @asynccontextmanager
-async def serve_http(api: ASGIApp, listener: socket.socket) -> AsyncIterator[None]:
+async def serve_http(
+    api: ASGIApp, listener: socket.socket, tls_context: ssl.SSLContext | None = None
+) -> AsyncIterator[None]:
     """Serves `api` in the running event loop."""
-    server = EmbeddedServer(build_server_config(api))
+    server = EmbeddedServer(build_server_config(api, tls_context))
     serve_task = asyncio.create_task(server.serve([listener]))
     await server.ready.wait()
     try:

@@ -2,7 +2,7 @@ import asyncio
 import inspect
 
 
-async def wait_until(get_result, timeout_seconds=20):
+async def wait_until(get_result, timeout_seconds=20, interval_seconds=0.02):
     """Poll get_result, which may be async, and return its first truthy result."""
     async with asyncio.timeout(timeout_seconds):
         while True:
@@ -11,4 +11,4 @@ async def wait_until(get_result, timeout_seconds=20):
                 result = await result
             if result:
                 return result
-            await asyncio.sleep(0.02)
+            await asyncio.sleep(interval_seconds)

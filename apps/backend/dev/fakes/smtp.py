@@ -5,8 +5,10 @@ import logging
 import re
 import ssl
 from base64 import b64decode
+from collections import defaultdict
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import partial
 from socket import socket
 
 import jwt
@@ -28,6 +30,20 @@ SUBMISSION_REPLIES = {
     "throttled": "432 4.3.2 Concurrent connections limit exceeded",
     "timed_out": "421 4.4.2 Connection dropped",
 }
+
+
+class SmtpProtocol(SMTP):
+    """Exchange accepts an XOAUTH2 token that exceeds SMTP's 512 bytes per command."""
+
+    def __init__(self, handler: "SmtpHandler", tls_context: ssl.SSLContext) -> None:
+        super().__init__(
+            handler,
+            hostname="smtp.example",
+            tls_context=tls_context,
+            data_size_limit=MAX_MESSAGE_BYTES,
+            enable_SMTPUTF8=True,
+        )
+        self.command_size_limits = defaultdict(lambda: self.line_length_limit)
 
 
 class SmtpHandler:
@@ -77,19 +93,11 @@ class SmtpHandler:
 
 @asynccontextmanager
 async def serve_smtp(
-    fakes: FakeServices, listener: socket, tls_context: ssl.SSLContext
+    fakes: FakeServices, listener: socket, tls_context: ssl.SSLContext, handler: SmtpHandler | None = None
 ) -> AsyncIterator[None]:
     # aiosmtpd logs each command, and warns about its own use of a deprecated attribute.
     logging.getLogger("mail.log").setLevel(logging.ERROR)
 
-    def create_protocol() -> SMTP:
-        return SMTP(
-            SmtpHandler(fakes),
-            hostname="smtp.example",
-            tls_context=tls_context,
-            data_size_limit=MAX_MESSAGE_BYTES,
-            enable_SMTPUTF8=True,
-        )
-
+    create_protocol = partial(SmtpProtocol, handler or SmtpHandler(fakes), tls_context)
     async with await asyncio.get_running_loop().create_server(create_protocol, sock=listener):
         yield
