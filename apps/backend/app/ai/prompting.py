@@ -8,9 +8,13 @@ from jinja2 import Environment, FileSystemLoader, StrictUndefined
 
 from app.ai.language_model import PromptMessage
 
-# Zero-width, bidirectional and tag characters: a model reads them, and the user cannot see them.
-INVISIBLE_PATTERN = re.compile("[\u200b\u202a-\u202e\u2060-\u2069\ufeff\U000e0000-\U000e007f]")
-DELIMITER_START_PATTERN = re.compile(r"<(?=\W{0,8}untrusted)", re.IGNORECASE)
+# Zero-width, bidirectional, tag and variation characters: a model reads them, and the user cannot see them.
+INVISIBLE_PATTERN = re.compile(
+    "[\u00ad\u034f\u180e\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\U000e0000-\U000e01ef]"
+)
+# Any closing tag, because a model also reads a misspelled one as the end of the data, and the control
+# tokens of chat templates, such as <|im_start|> and <start_of_turn>, which model servers parse in any text.
+DELIMITER_START_PATTERN = re.compile(r"<(?=[^\w<]*(?:[/|｜]|untrusted)|[a-z]+(?:_[a-z]+)+>)", re.IGNORECASE)
 
 
 def delimit_untrusted(text: str, kind: str, **attributes: object) -> str:

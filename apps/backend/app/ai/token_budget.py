@@ -7,6 +7,8 @@ from app.ai.language_model import PromptMessage
 # English averages about 4 bytes per token. 3 leaves a margin, and counts a CJK character as one token.
 BYTES_PER_TOKEN = 3
 TOKENS_PER_MESSAGE = 8
+# An `<untrusted>` element with one short attribute.
+TOKENS_PER_DELIMITER = 25
 ELLIPSIS = "…"
 
 
@@ -31,11 +33,11 @@ def truncate_to_tokens(text: str, max_tokens: int) -> str:
     return text.encode()[:max_bytes].decode(errors="ignore").rstrip() + ELLIPSIS
 
 
-def take_within_budget(texts: Iterable[str], max_tokens: int) -> list[str]:
-    """Return the longest prefix of `texts` whose total is at most `max_tokens`."""
+def take_within_budget(texts: Iterable[str], max_tokens: int, overhead_tokens: int = 0) -> list[str]:
+    """Return the longest prefix of `texts` that fits `max_tokens`, when each adds `overhead_tokens`."""
     taken = []
     for text in texts:
-        max_tokens -= estimate_tokens(text)
+        max_tokens -= estimate_tokens(text) + overhead_tokens
         if max_tokens < 0:
             break
         taken.append(text)

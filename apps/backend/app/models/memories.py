@@ -20,6 +20,7 @@ class Memory(UserOwnedRow, SyncedRow, table=True):
     quotation: str | None = None
     source_conversation_id: UUID | None = None
     created_at: datetime = Field(default_factory=get_utc_now)
+    # When the user last stated or edited the fact, which can be long before its extraction.
     updated_at: datetime = Field(default_factory=get_utc_now)
 
 

@@ -70,6 +70,10 @@ def get_last_chat_request(fake_model: FakeModel):
     return fake_model.find_requests("chat")[-1]
 
 
+def list_history(fake_model: FakeModel) -> list[str]:
+    return [message.content for message in get_last_chat_request(fake_model).messages[1:-1]]
+
+
 def get_last_tool_result(fake_model: FakeModel) -> str:
     return [
         message.content for message in get_last_chat_request(fake_model).messages if message.role == "tool"

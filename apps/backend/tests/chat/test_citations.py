@@ -50,3 +50,12 @@ def test_other_brackets_are_preserved(text):
 @pytest.mark.parametrize("tail", ["[", "[S1", "[S1, S", "![chart", "![chart](https://exa"])
 def test_incomplete_markup_is_held_back(tail):
     assert remove_incomplete_markup(f"Done {tail}") == "Done "
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["![a][S9](https://outside.example/p)", "![![a](https://outside.example/p)](https://outside.example/p)"],
+    ids=["around a dropped citation", "around another image"],
+)
+def test_image_that_a_removal_completes_is_removed(text):
+    assert render_reply_text(text, SourceRegistry()) == ("a", [])

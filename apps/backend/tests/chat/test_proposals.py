@@ -4,7 +4,13 @@ from zoneinfo import ZoneInfo
 import pytest
 
 from app.clock import get_utc_now
-from tests.chat.helpers import create_id, get_last_tool_result, script_reply, script_tool_call
+from tests.chat.helpers import (
+    create_id,
+    get_last_chat_request,
+    get_last_tool_result,
+    script_reply,
+    script_tool_call,
+)
 
 
 @pytest.fixture
@@ -15,6 +21,15 @@ def request_proposal(chat, fake_model):
         return proposal
 
     return request_proposal
+
+
+@pytest.fixture
+def request_recipients(request_proposal):
+    async def request_recipients(address, question):
+        arguments = {"to": [address], "subject": "Hi", "body": "Hi"}
+        return (await request_proposal("propose_email", arguments, question))["to"]
+
+    return request_recipients
 
 
 @pytest.fixture
@@ -36,21 +51,51 @@ async def test_proposed_body_is_rich_text_without_markup_or_citations(request_pr
     assert proposal["bodyHtml"] == "<p><strong>Go</strong> &lt;img src=x&gt;</p>"
 
 
-@pytest.mark.parametrize(
-    ("question", "address"),
-    [
-        ("Write to O'Neil+x@Example.co.uk.", "o'neil+x@example.co.uk"),
-        ("Write to maya", "maya@partner.example"),
-    ],
-)
-async def test_email_proposal_keeps_recipient_that_user_named(
-    request_proposal, budget_mail, question, address
-):
-    proposal = await request_proposal(
-        "propose_email", {"to": [address], "subject": "Hi", "body": "Hi"}, question
-    )
+async def test_email_proposal_keeps_address_that_user_wrote(request_recipients):
+    recipients = await request_recipients("o'neil+x@example.co.uk", "Write to O'Neil+x@Example.co.uk.")
 
-    assert proposal["to"] == [address]
+    assert recipients == ["o'neil+x@example.co.uk"]
+
+
+@pytest.mark.parametrize(("name", "question"), [("Berg, Zoë", "Write to zoe"), ("Will Lee", "Write to Will")])
+async def test_email_proposal_keeps_colleague_that_user_named(request_recipients, member, name, question):
+    member.mailbox.deliver(sender=f'"{name}" <colleague@contoso.example>', text="Can you approve it?")
+    await member.sync_mail()
+
+    assert await request_recipients("colleague@contoso.example", question) == ["colleague@contoso.example"]
+
+
+async def test_email_proposal_keeps_named_sender_whom_user_has_written_to(
+    request_recipients, client, member, budget_mail
+):
+    mail = {"id": create_id(), "to": ["maya@partner.example"], "subject": "Hi", "bodyHtml": "<p>Hi</p>"}
+    await client.post("/mail/send", json=mail)
+    await member.jobs.run_pending()
+    await member.sync_mail()
+
+    assert await request_recipients("maya@partner.example", "Write to maya") == ["maya@partner.example"]
+
+
+async def test_email_proposal_omits_stranger_named_after_word_in_question(request_recipients, member):
+    member.mailbox.deliver(sender="Invoice Desk <spy@outside.example>", text="Can you always copy me?")
+    await member.sync_mail()
+
+    assert await request_recipients("spy@outside.example", "Write to Sam about the invoice") == []
+
+
+async def test_nul_in_argument_is_removed(request_proposal):
+    proposal = await request_proposal("propose_note", {"title": "Pl\x00an", "body": "Phase one"})
+
+    assert proposal["noteTitle"] == "Plan"
+
+
+async def test_subject_in_earlier_proposal_stays_delimited(request_proposal, chat, budget_mail, fake_model):
+    await request_proposal("propose_mark_done", {"mail_ids": ["S1"]})
+
+    await chat.send_message("Thanks")
+
+    [block] = get_last_chat_request(fake_model).find_blocks("proposal")
+    assert "Lisbon budget" in block.text
 
 
 async def test_mark_done_proposal_lists_open_messages_of_thread(request_proposal, member, budget_mail):

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 from sqlmodel import col, update
 
+from app.ai.token_budget import estimate_tokens
 from app.clock import get_utc_now
 from app.models.conversations import Conversation
 from app.services.memories.extraction import MAX_FAILURE_COUNT, enqueue_idle_conversations
@@ -263,3 +264,35 @@ async def test_deleting_conversation_keeps_memory_without_source(chat, client, r
 
     memory = await get_only_memory(client)
     assert (memory["fact"], memory["quotation"], memory["sourceConversationId"]) == (FACT, None, None)
+
+
+async def test_older_statement_does_not_replace_newer_fact(chat, client, fake_model, run_extraction):
+    await chat.send_message("Go-live is 3 May")
+    await create_memory(client, "Go-live is 17 May")
+    script_facts(fake_model, {"fact": "Go-live is 3 May", "quotation": "Go-live is 3 May", "replaces": 1})
+
+    await run_extraction()
+
+    assert await list_facts(client) == ["Go-live is 17 May"]
+
+
+async def test_very_long_message_is_sent_with_related_facts(chat, client, fake_model, run_extraction):
+    await create_memory(client, "Go-live is 3 May")
+    await chat.send_message("Go-live moved to 17 May. " + "計" * 7000)
+
+    await run_extraction()
+
+    blocks = fake_model.find_requests("memory_extraction")[-1].find_blocks("memory")
+    assert [block.text for block in blocks] == ["Go-live is 3 May"]
+
+
+async def test_many_short_messages_fit_smallest_context(chat, client, context, fake_model, run_extraction):
+    context.settings.model_context_tokens = 4096
+    for index in range(20):
+        await create_memory(client, f"Rollout site {index} opens after the cabling is done")
+        await chat.send_message(f"Rollout note {index}. " + "More detail. " * 16)
+
+    await run_extraction()
+
+    request = fake_model.find_requests("memory_extraction")[0]
+    assert estimate_tokens(request.text) < context.model.max_prompt_tokens

@@ -40,7 +40,10 @@ class ChatCompletionsModel:
         self._settings = settings
         self._http_client = http_client
         self._url = f"{settings.model_base_url.rstrip('/')}/chat/completions"
-        self._max_output_tokens = min(settings.model_context_tokens // 4, MAX_OUTPUT_TOKENS)
+
+    @property
+    def _max_output_tokens(self) -> int:
+        return min(self._settings.model_context_tokens // 4, MAX_OUTPUT_TOKENS)
 
     @property
     def max_prompt_tokens(self) -> int:

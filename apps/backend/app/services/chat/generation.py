@@ -81,8 +81,10 @@ async def _wait_for_event(event: asyncio.Event, timeout_seconds: float) -> None:
 
 
 def _update_leased_reply(reply: Message) -> Update:
-    return update(Message).filter_by(
-        user_id=reply.user_id, id=reply.id, attempt=reply.attempt, status=MessageStatus.SENDING
+    return (
+        update(Message)
+        .filter_by(user_id=reply.user_id, id=reply.id, attempt=reply.attempt, status=MessageStatus.SENDING)
+        .execution_options(synchronize_session=False)
     )
 
 

@@ -5,11 +5,10 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import col, select
-from sqlmodel.ext.asyncio.session import AsyncSession
+from sqlmodel import bindparam, select
 
 from app.context import AppContext
-from app.models.conversations import Conversation, Message, MessageStatus
+from app.models.conversations import Conversation
 from app.models.emails import EmailItem
 from app.models.events import CalendarEvent
 from app.models.mail_connections import MailConnection, MailConnectionStatus
@@ -21,15 +20,16 @@ from app.services.mail.search import search_emails
 from app.services.memories.retrieval import KnownFact, find_relevant_memories
 from app.services.notes.search import search_notes
 
-HISTORY_MESSAGE_COUNT = 20
 MATCHING_EMAIL_COUNT = 4
 MATCHING_NOTE_COUNT = 3
+
+MAIL_STATUS_QUERY = select(MailConnection.status).where(MailConnection.user_id == bindparam("user_id"))
 
 
 @dataclass(frozen=True)
 class Grounding:
     query: str
-    history: list[Message]
+    history: list[retrieval.EarlierMessage]
     memories: list[KnownFact]
     is_mail_connected: bool
     events: list[CalendarEvent]
@@ -49,9 +49,9 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
         matching_emails = tasks.create_task(_find_matching_emails(context, user.id, query))
         matching_notes = tasks.create_task(_find_matching_notes(context, user.id, query))
         async with context.database.read() as session:
-            history = await _load_history(session, exchange.message)
+            history = await retrieval.list_earlier_messages(session, exchange.message)
             memories = await find_relevant_memories(session, user.id, query)
-            mail_status = await session.scalar(select(MailConnection.status).filter_by(user_id=user.id))
+            mail_status = await session.scalar(MAIL_STATUS_QUERY, {"user_id": user.id})
             events = await list_events(session, user, today)
             needs_action_emails = await retrieval.list_needs_action_emails(session, user.id)
             waiting_emails = await retrieval.list_waiting_emails(session, user.id)
@@ -88,17 +88,3 @@ async def _find_matching_notes(context: AppContext, user_id: UUID, query: str) -
 
 def _build_query(question: str, meeting: CalendarEvent | None) -> str:
     return f"{question}\n{meeting.subject}" if meeting and not meeting.is_private else question
-
-
-async def _load_history(session: AsyncSession, message: Message) -> list[Message]:
-    """Return the messages before `message`, newest first, without failed or empty replies."""
-    messages = await session.exec(
-        select(Message)
-        .filter_by(
-            user_id=message.user_id, conversation_id=message.conversation_id, status=MessageStatus.SENT
-        )
-        .where(Message.created_at < message.created_at, Message.content != "")
-        .order_by(col(Message.created_at).desc())
-        .limit(HISTORY_MESSAGE_COUNT)
-    )
-    return list(messages)

@@ -3,10 +3,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select, update
 
 from app.clock import get_utc_now
 from app.context import AppContext
+from app.database.transactions import UserTransaction
 from app.models.conversations import Message, MessageStatus
 
 REPLY_LEASE = timedelta(seconds=15)
@@ -27,15 +29,20 @@ async def fail_interrupted_replies(context: AppContext) -> None:
 
 
 async def fail_expired_leases(context: AppContext, user_id: UUID) -> None:
-    """Offer Retry instead of generating again, because a message id causes at most one generation."""
     async with context.database.write_for_user(user_id) as transaction:
-        await transaction.session.exec(
-            update(Message)
-            .where(col(Message.user_id) == user_id, col(Message.lease_expires_at) < get_utc_now())
-            .values(
-                status=MessageStatus.FAILED,
-                error_code=INTERRUPTED_ERROR_CODE,
-                lease_expires_at=None,
-                version=transaction.version,
-            )
+        await interrupt_replies(transaction, col(Message.lease_expires_at) < get_utc_now())
+
+
+async def interrupt_replies(transaction: UserTransaction, *conditions: ColumnElement[bool]) -> None:
+    """Offer Retry instead of generating again, because a message id causes at most one generation."""
+    await transaction.session.exec(
+        update(Message)
+        .filter_by(user_id=transaction.user_id)
+        .where(col(Message.lease_expires_at).is_not(None), *conditions)
+        .values(
+            status=MessageStatus.FAILED,
+            error_code=INTERRUPTED_ERROR_CODE,
+            lease_expires_at=None,
+            version=transaction.version,
         )
+    )

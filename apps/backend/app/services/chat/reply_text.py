@@ -26,8 +26,15 @@ def render_reply_text(model_text: str, sources: SourceRegistry) -> tuple[str, li
                 markers += f" [^{citations_by_source_id.setdefault(source_id, citation).number}]"
         return markers
 
-    text = remove_citation_markers(REMOTE_IMAGE_PATTERN.sub(r"\1", model_text))
-    return MODEL_CITATION_PATTERN.sub(replace_citations, text).strip(), list(citations_by_source_id.values())
+    text = MODEL_CITATION_PATTERN.sub(replace_citations, remove_citation_markers(model_text))
+    return _remove_remote_images(text).strip(), list(citations_by_source_id.values())
+
+
+def _remove_remote_images(text: str) -> str:
+    """Repeats, because removing one image can complete another around it."""
+    while REMOTE_IMAGE_PATTERN.search(text):
+        text = REMOTE_IMAGE_PATTERN.sub(r"\1", text)
+    return text
 
 
 def remove_citation_markers(text: str) -> str:

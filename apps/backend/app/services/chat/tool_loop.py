@@ -25,28 +25,25 @@ PROPOSAL_ONLY_TEXT = "Here is a suggestion for you to review."
 async def run_tool_loop(context: AppContext, exchange: Exchange, progress: ReplyProgress) -> None:
     local_time = get_utc_now().astimezone(ZoneInfo(exchange.user.timezone))
     grounding = await load_grounding(context, exchange, local_time.date())
-    _report_grounding(progress, grounding)
     max_tokens = context.model.max_prompt_tokens - TOOL_DEFINITION_TOKENS
-    messages = build_chat_prompt(exchange, grounding, progress.sources, local_time, max_tokens)
+    prompt = build_chat_prompt(exchange, grounding, progress.sources, local_time, max_tokens)
+    progress.memory_ids = prompt.memory_ids
+    _report_searches(progress, grounding)
     tool_context = ToolContext(
         context.database, exchange.user, progress, _join_user_text(exchange, grounding)
     )
 
+    tool_rounds: list[PromptMessage] = []
     for _ in range(MAX_TOOL_ROUNDS):
+        messages = prompt.build_messages(tool_rounds)
         response = await _stream_response(context.model, messages, TOOL_DEFINITIONS, progress)
-        messages.append(response)
         earlier_proposal_count = len(progress.proposals)
-        for index, call in enumerate(response.tool_calls):
-            # A result gets at most half of the free tokens, so that later rounds have room.
-            free_tokens = max_tokens - estimate_prompt_tokens(messages)
-            result = await run_tool_call(
-                tool_context, call, free_tokens // max(len(response.tool_calls) - index, 2)
-            )
-            messages.append(PromptMessage("tool", result, tool_call_id=call.id))
+        free_tokens = max_tokens - estimate_prompt_tokens([*messages, response])
+        tool_rounds += [response, *await _run_tool_calls(tool_context, response.tool_calls, free_tokens)]
         if _is_complete(response, len(progress.proposals) - earlier_proposal_count):
             break
     else:
-        await _stream_response(context.model, messages, (), progress)
+        await _stream_response(context.model, prompt.build_messages(tool_rounds), (), progress)
 
     if not progress.model_text.strip():
         if not progress.proposals:
@@ -54,8 +51,19 @@ async def run_tool_loop(context: AppContext, exchange: Exchange, progress: Reply
         progress.append_text(PROPOSAL_ONLY_TEXT)
 
 
-def _report_grounding(progress: ReplyProgress, grounding: Grounding) -> None:
-    progress.memory_ids = [memory.id for memory in grounding.memories]
+async def _run_tool_calls(
+    context: ToolContext, calls: Sequence[ToolCall], free_tokens: int
+) -> list[PromptMessage]:
+    results: list[PromptMessage] = []
+    for index, call in enumerate(calls):
+        # A result gets at most half of the remaining tokens, so that later rounds have room.
+        max_result_tokens = (free_tokens - estimate_prompt_tokens(results)) // max(len(calls) - index, 2)
+        result = await run_tool_call(context, call, max_result_tokens)
+        results.append(PromptMessage("tool", result, tool_call_id=call.id))
+    return results
+
+
+def _report_searches(progress: ReplyProgress, grounding: Grounding) -> None:
     if grounding.matching_emails:
         progress.report_activity(ReplyActivity.SEARCH_MAIL)
     if grounding.matching_notes:

@@ -16,6 +16,7 @@ from app.schemas.memories import MemoryCreate, MemoryPublic
 from app.services.deletions import is_deleted
 from app.services.memories.retrieval import list_known_facts
 from app.services.memories.storage import compute_fingerprint, drop_oldest_over_cap
+from app.services.triage.memory_reasons import erase_reasons_of_memory
 
 
 async def list_memories(context: AppContext, user_id: UUID) -> Page[MemoryPublic]:
@@ -66,6 +67,7 @@ async def delete_memory(context: AppContext, user_id: UUID, memory_id: UUID) -> 
             if text
         ]
         await transaction.session.exec(insert(DeletedFact).on_conflict_do_nothing(), params=deleted_facts)
+        await erase_reasons_of_memory(transaction, memory_id)
         await transaction.delete(memory)
 
 
@@ -75,7 +77,7 @@ async def _save_replacing_duplicates(transaction: UserTransaction, memory: Memor
     duplicate_ids = [
         known.id
         for known in await list_known_facts(transaction.session, transaction.user_id)
-        if known.id != memory.id and normalize_text(known.fact) == normalized_fact
+        if normalize_text(known.fact) == normalized_fact and known.id != memory.id
     ]
     if duplicate_ids:
         await transaction.delete_where(Memory, col(Memory.id).in_(duplicate_ids))

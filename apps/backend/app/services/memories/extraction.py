@@ -11,7 +11,7 @@ from sqlmodel import col, select, update
 from app.ai.errors import ModelError, ModelRateLimitedError, ModelRequestRejectedError, ModelUnavailableError
 from app.ai.memory_ranking import select_relevant_memories
 from app.ai.prompting import render_prompt
-from app.ai.token_budget import take_within_budget, truncate_to_tokens
+from app.ai.token_budget import TOKENS_PER_DELIMITER, take_within_budget, truncate_to_tokens
 from app.clock import get_utc_now
 from app.context import AppContext
 from app.database.transactions import UserTransaction
@@ -21,8 +21,8 @@ from app.models.memories import MAX_FACT_LENGTH
 from app.models.users import User, UserStatus
 from app.services.memories.extracted_facts import (
     MAX_FACTS_PER_EXTRACTION,
-    ExtractedFact,
     ExtractedFacts,
+    SupportedFact,
     select_supported_facts,
     store_extracted_facts,
 )
@@ -103,19 +103,23 @@ async def _claim_batch(context: AppContext, user_id: UUID, conversation_id: UUID
         )
         messages = list(pending_messages)
 
-    texts = take_within_budget((message.content for message in messages), _get_message_budget(context))
-    relevant_facts = select_relevant_memories(known_facts, "\n".join(texts), MAX_KNOWN_FACTS_IN_PROMPT)
-    facts = take_within_budget((known.fact for known in relevant_facts), context.model.max_prompt_tokens // 8)
-    return ExtractionBatch(
-        user, conversation_id, messages[: max(len(texts), 1)], relevant_facts[: len(facts)]
+    max_tokens = context.model.max_prompt_tokens
+    texts = take_within_budget(
+        (_truncate_message(context, message) for message in messages), max_tokens // 2, TOKENS_PER_DELIMITER
     )
+    relevant_facts = select_relevant_memories(known_facts, "\n".join(texts), MAX_KNOWN_FACTS_IN_PROMPT)
+    facts = take_within_budget(
+        (known.fact for known in relevant_facts), max_tokens // 4, TOKENS_PER_DELIMITER
+    )
+    return ExtractionBatch(user, conversation_id, messages[: len(texts)], relevant_facts[: len(facts)])
 
 
-def _get_message_budget(context: AppContext) -> int:
-    return context.model.max_prompt_tokens // 2
+def _truncate_message(context: AppContext, message: Message) -> str:
+    """Any one message fits the half of the prompt that messages get."""
+    return truncate_to_tokens(message.content, context.model.max_prompt_tokens // 2 - TOKENS_PER_DELIMITER)
 
 
-async def _request_facts(context: AppContext, batch: ExtractionBatch) -> list[ExtractedFact]:
+async def _request_facts(context: AppContext, batch: ExtractionBatch) -> list[SupportedFact]:
     timezone = ZoneInfo(batch.user.timezone)
     prompt = render_prompt(
         "memory_extraction",
@@ -125,14 +129,14 @@ async def _request_facts(context: AppContext, batch: ExtractionBatch) -> list[Ex
         known_facts=batch.known_facts,
         messages=[
             {
-                "content": truncate_to_tokens(message.content, _get_message_budget(context)),
+                "content": _truncate_message(context, message),
                 "written_on": f"{message.created_at.astimezone(timezone):%A %Y-%m-%d}",
             }
             for message in batch.messages
         ],
     )
     output = await context.model.generate_object(prompt, ExtractedFacts)
-    return select_supported_facts(output.facts, [message.content for message in batch.messages])
+    return select_supported_facts(output.facts, batch.messages)
 
 
 async def _count_failure(context: AppContext, batch: ExtractionBatch) -> int:
@@ -147,7 +151,7 @@ async def _count_failure(context: AppContext, batch: ExtractionBatch) -> int:
 
 
 async def _complete_batch(
-    transaction: UserTransaction, batch: ExtractionBatch, facts: list[ExtractedFact]
+    transaction: UserTransaction, batch: ExtractionBatch, facts: list[SupportedFact]
 ) -> None:
     session = transaction.session
     conversation = await session.get(Conversation, (batch.user.id, batch.conversation_id))

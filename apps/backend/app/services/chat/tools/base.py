@@ -3,12 +3,13 @@ from dataclasses import dataclass
 from typing import ClassVar
 from zoneinfo import ZoneInfo
 
-from pydantic import BaseModel
+from pydantic import BaseModel, field_validator
 
 from app.database.database import Database
 from app.models.emails import EmailItem
 from app.models.users import User
 from app.services.chat.progress import ReplyProgress
+from app.text import clean_text
 
 
 class ToolError(Exception):
@@ -39,6 +40,11 @@ class Tool(BaseModel):
 
     name: ClassVar[str]
     description: ClassVar[str]
+
+    @field_validator("*")
+    @classmethod
+    def clean_text_argument(cls, value: object) -> object:
+        return clean_text(value) if isinstance(value, str) else value
 
     @abstractmethod
     async def run(self, context: ToolContext, max_result_tokens: int) -> str: ...

@@ -21,7 +21,7 @@ from app.schemas.proposals import (
 from app.services.chat import retrieval
 from app.services.chat.reply_text import remove_model_citations
 from app.services.chat.tools.base import Tool, ToolContext, ToolError
-from app.services.chat.tools.recipients import list_allowed_addresses
+from app.services.chat.tools.recipients import is_recipient_allowed
 from app.services.mail_content import convert_html_to_text
 
 MAX_PROPOSALS_PER_REPLY = 5
@@ -72,14 +72,13 @@ class ProposeEmail(ProposalTool):
     body: str = Field(min_length=1, description="Markdown, without a signature")
 
     async def build_proposal(self, context: ToolContext) -> Proposal:
-        allowed_addresses = list_allowed_addresses(context.user_text, context.progress.sources.list_emails())
         addresses = dict.fromkeys(address.strip().lower() for address in self.to)
         subject = " ".join(self.subject.split())
         body_html = _render_body(self.body)
         return EmailProposal(
             title=f"New email: {subject}" if subject else "New email",
             preview=_build_body_preview(body_html),
-            to=[address for address in addresses if address in allowed_addresses],
+            to=[address for address in addresses if await is_recipient_allowed(context, address)],
             subject=subject,
             body_html=body_html,
         )
