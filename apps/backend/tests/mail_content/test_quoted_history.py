@@ -56,8 +56,9 @@ def test_answers_typed_into_outlook_history_are_expanded():
     assert "Yes, up to 5,000." in mail.body_html
 
 
-def test_forwarded_message_is_not_history():
-    text = extract_unique_text(f"<p>Please handle this.</p>{OUTLOOK_HISTORY}", subject="FW: Budget")
+@pytest.mark.parametrize("subject", ["FW: Budget", "[External] Doorst: Budget", "转发：预算"])
+def test_forwarded_message_is_not_history(subject):
+    text = extract_unique_text(f"<p>Please handle this.</p>{OUTLOOK_HISTORY}", subject)
 
     assert "Can you approve the budget?" in text
 
@@ -77,3 +78,9 @@ def test_message_with_only_history_is_kept_whole():
 )
 def test_text_that_resembles_history_is_kept(html):
     assert extract_unique_text(html) == convert_html_to_text(html)
+
+
+def test_very_long_line_of_dashes_above_history_is_kept():
+    line = "-" * 1_000_000 + "!"
+
+    assert extract_unique_text(f"<p>{line}</p>{OUTLOOK_HISTORY}") == line

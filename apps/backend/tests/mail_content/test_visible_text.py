@@ -15,6 +15,10 @@ from app.services.mail_content.document import MAX_HTML_CHARACTERS, TRUNCATION_N
         "font-size: 1px",
         "color: #fff",
         "color: transparent",
+        "color: rgb(255 255 255)",
+        "color: #fff; background: url(https://outside.example/blank.png)",
+        "font: bold 0px Arial",
+        "font: 700 1px Arial",
         "color: navy; background: #000080",
         "max-height: 0; overflow: hidden",
         "position: absolute; left: -9999px",
@@ -32,6 +36,7 @@ def test_text_hidden_by_an_inline_style_is_omitted(style):
         "<!-- Hidden -->",
         "<script>Hidden</script>",
         '<font color="white">Hidden</font>',
+        '<font color="FFFFFF">Hidden</font>',
     ],
 )
 def test_text_hidden_by_markup_is_omitted(hidden_html):
@@ -42,6 +47,9 @@ def test_text_hidden_by_markup_is_omitted(hidden_html):
     "html",
     [
         '<table bgcolor="#003366"><tr><td style="color: #fff">Shown</td></tr></table>',
+        '<table bgcolor="003366"><tr><td style="color: #fff">Shown</td></tr></table>',
+        '<div style="background: rgb(0 51 102); color: #fff">Shown</div>',
+        '<div style="font: italic 700 14px Arial">Shown</div>',
         '<div style="font-size: 0"><span style="font-size: 14px">Shown</span></div>',
         '<?xml version="1.0" encoding="ISO-8859-1"?><html><body>Shown</body></html>',
         "<html><body></body></html>Shown",

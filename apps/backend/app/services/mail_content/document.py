@@ -49,6 +49,8 @@ def serialize_element(element: HtmlElement) -> str:
 def _parse_document(html: str) -> tuple[HtmlElement, bool]:
     """Also report whether libxml2 stopped at its limit of 256 nested elements."""
     parser = HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True)
+    # The default lookup calls Python for each element, only to give form controls their own classes.
+    parser.set_element_class_lookup(etree.ElementDefaultClassLookup(element=HtmlElement))
     root = etree.fromstring(f"<html>{DOCUMENT_END_PATTERN.sub('', html)}".encode(), parser)
     return root, any(error.type_name == "ERR_RESOURCE_LIMIT" for error in parser.error_log)
 

@@ -1,12 +1,12 @@
 """Lays a body element out as the lines of text that a reader sees."""
 
 import re
-from dataclasses import dataclass, replace
+from typing import NamedTuple
 
 from lxml.html import HtmlElement
 from tinycss2.color3 import RGBA
 
-from app.services.mail_content.styles import find_color, is_color_invisible, parse_style
+from app.services.mail_content.styles import find_attribute_color, is_color_invisible, parse_style
 
 PARAGRAPH_TAGS = frozenset({"p", "h1", "h2", "h3", "h4", "h5", "h6"})
 BLOCK_TAGS = PARAGRAPH_TAGS | {
@@ -15,21 +15,20 @@ BLOCK_TAGS = PARAGRAPH_TAGS | {
 }
 BLACK = RGBA(0, 0, 0, 1)
 WHITE = RGBA(1, 1, 1, 1)
+STYLE_ATTRIBUTES = frozenset({"style", "color", "bgcolor"})
 CELL_TAGS = frozenset({"td", "th"})
 # Newsletters pad their previews with these. The zero-width joiner stays, because emoji need it.
 ZERO_WIDTH_PATTERN = re.compile("[\u00ad\u034f\u200b\u200e\u200f\u2060\ufeff]|(?<!\\w)\u200c")
 
 
-@dataclass(frozen=True)
-class TextPosition:
+class TextPosition(NamedTuple):
     """The start of an element's text, or of the text that follows the element."""
 
     element: HtmlElement
     is_tail: bool
 
 
-@dataclass(frozen=True)
-class Line:
+class Line(NamedTuple):
     """A line with visible text."""
 
     text: str
@@ -38,11 +37,10 @@ class Line:
     outermost_blockquote: HtmlElement | None
 
 
-@dataclass(frozen=True)
-class _InheritedState:
+class _InheritedState(NamedTuple):
     color: RGBA = BLACK
-    # None under a background image.
-    background_color: RGBA | None = WHITE
+    # The sanitizer removes background images, so only the colour is behind the text.
+    background_color: RGBA = WHITE
     is_font_tiny: bool = False
     is_preformatted: bool = False
     outermost_blockquote: HtmlElement | None = None
@@ -66,18 +64,16 @@ def join_lines(lines: list[Line]) -> str:
 
 def _inherit_state(element: HtmlElement, state: _InheritedState) -> _InheritedState:
     if element.tag == "blockquote" and state.outermost_blockquote is None:
-        state = replace(state, outermost_blockquote=element)
-    if element.tag != "pre" and not element.attrib:
+        state = state._replace(outermost_blockquote=element)
+    if element.tag != "pre" and STYLE_ATTRIBUTES.isdisjoint(element.keys()):
         return state
     style = parse_style(element.get("style", ""))
     background_color = (
-        style.background_color or find_color(element.get("bgcolor", "")) or state.background_color
+        style.background_color or find_attribute_color(element.get("bgcolor", "")) or state.background_color
     )
     return _InheritedState(
-        color=style.color or find_color(element.get("color", "")) or state.color,
-        background_color=None
-        if style.has_background_image or element.get("background")
-        else background_color,
+        color=style.color or find_attribute_color(element.get("color", "")) or state.color,
+        background_color=background_color,
         is_font_tiny=state.is_font_tiny if style.is_font_tiny is None else style.is_font_tiny,
         is_preformatted=state.is_preformatted or style.is_preformatted or element.tag == "pre",
         outermost_blockquote=state.outermost_blockquote,
@@ -130,7 +126,7 @@ class _LineCollector:
         if not self._fragments:
             return
         raw_text = "".join(self._fragments)
-        text = " ".join(ZERO_WIDTH_PATTERN.sub("", raw_text).split())
+        text = " ".join((raw_text if raw_text.isascii() else ZERO_WIDTH_PATTERN.sub("", raw_text)).split())
         if text and self._start:
             position, blockquote = self._start
             self.lines.append(Line(text, position, self._has_blank_line, blockquote))

@@ -10,19 +10,8 @@ FROM_LABELS = frozenset(
 )
 DATE_LABELS = frozenset(
     {"sent", "date", "envoyé", "gesendet", "datum", "enviado", "enviada", "enviado el", "enviada em", "fecha"}
-    | {
-        "data",
-        "verzonden",
-        "inviato",
-        "sendt",
-        "skickat",
-        "wysłano",
-        "отправлено",
-        "дата",
-        "送信日時",
-        "发送时间",
-    }
-    | {"보낸 날짜"}
+    | {"data", "verzonden", "inviato", "sendt", "skickat", "wysłano", "отправлено", "дата"}
+    | {"送信日時", "发送时间", "보낸 날짜"}
 )
 RECIPIENT_LABELS = frozenset(
     {"to", "à", "an", "para", "aan", "a", "til", "till", "do", "кому", "宛先", "收件人", "받는 사람"}
@@ -31,14 +20,17 @@ MAX_HEADER_LINE_COUNT = 8
 MAX_ATTRIBUTION_LENGTH = 400
 
 HEADER_PATTERN = re.compile(r"\*?([^\W\d][\w -]{0,20}?) ?[:：]")
-SEPARATOR_PATTERN = re.compile(r"_{10,}|-{3,}[\w ']*-{3,}")
+SEPARATOR_PATTERN = re.compile(r"_{10,}|-{6,}|-{3,}[\w ']+-{3,}")
 ATTRIBUTION_PATTERN = re.compile(
     r"(?:wrote|writes|a écrit|schrieb|escribió|escreveu|schreef|ha scritto|skrev"
     r"|napisał|написал|写道|작성).*[:：]$"
     r"|\d{4}.*@.*>[:：]$"
 )
 ATTRIBUTION_START_PATTERN = re.compile(r"(?:On|Le|Am|El|Em|Op|Il) .*\d")
-FORWARD_SUBJECT_PATTERN = re.compile(r"\s*(?:\[[^]]*]\s*)?(?:fwd?|wg|tr|rv|enc)\s?:", re.IGNORECASE)
+# Outlook's and Gmail's prefixes in ten languages, after an optional tag such as "[External]".
+FORWARD_SUBJECT_PATTERN = re.compile(
+    r"\s*(?:\[[^]]*]\s*)?(?:fwd?|wg|tr|rv|enc|i|doorst|vb|pd|转发|轉寄)\s*[:：]", re.IGNORECASE
+)
 FORWARD_MARKER_PATTERN = re.compile(r"-+ ?forwarded message ?-+|begin forwarded message:", re.IGNORECASE)
 # Outlook has no quote markers, so people type answers into the history and say so above it.
 INLINE_ANSWERS_PATTERN = re.compile(
@@ -47,6 +39,10 @@ INLINE_ANSWERS_PATTERN = re.compile(
     r"|\bsee in-?line\b",
     re.IGNORECASE,
 )
+
+
+def is_forward_subject(subject: str) -> bool:
+    return FORWARD_SUBJECT_PATTERN.match(subject) is not None
 
 
 def mark_quoted_lines(lines: list[Line], subject: str) -> list[bool]:
@@ -60,7 +56,7 @@ def mark_quoted_lines(lines: list[Line], subject: str) -> list[bool]:
 
     leading_lines = lines[: is_quoted.index(True) + 1] if any(is_quoted) else []
     has_forward_marker = any(FORWARD_MARKER_PATTERN.fullmatch(line.text) for line in leading_lines)
-    if all(is_quoted) or has_forward_marker or FORWARD_SUBJECT_PATTERN.match(subject):
+    if all(is_quoted) or has_forward_marker or is_forward_subject(subject):
         return [False] * len(lines)
     return is_quoted
 

@@ -8,31 +8,19 @@ from lxml.html import HtmlElement
 
 from app.services.mail_content.document import parse_body, remove_control_characters, serialize_element
 from app.services.mail_content.splitting import detach_quoted_history
-from app.services.mail_content.styles import find_color, parse_style
+from app.services.mail_content.styles import find_attribute_color, parse_style
 
 LINK_SCHEMES = {"http", "https", "mailto", "tel"}
-RICH_TEXT_TAGS = {
-    *("a", "b", "blockquote", "br", "code", "div", "em", "h1", "h2", "h3", "h4", "h5", "h6", "hr", "i", "li"),
-    *("ol", "p", "pre", "s", "strike", "strong", "u", "ul", "table", "tbody", "td", "th", "thead", "tr"),
-}
-MAIL_TAGS = RICH_TEXT_TAGS | {
-    *("abbr", "address", "article", "big", "caption", "center", "cite", "col", "colgroup", "dd", "del", "dl"),
-    *(
-        "dt",
-        "font",
-        "footer",
-        "header",
-        "img",
-        "ins",
-        "mark",
-        "section",
-        "small",
-        "span",
-        "sub",
-        "sup",
-        "tfoot",
-    ),
-}
+RICH_TEXT_TAG_NAMES = """
+a b blockquote br code div em h1 h2 h3 h4 h5 h6 hr i li ol p pre s strike strong table tbody td th thead
+tr u ul
+"""
+MAIL_ONLY_TAG_NAMES = """
+abbr address article big caption center cite col colgroup dd del dl dt font footer header img ins mark
+section small span sub sup tfoot
+"""
+RICH_TEXT_TAGS = set(RICH_TEXT_TAG_NAMES.split())
+MAIL_TAGS = RICH_TEXT_TAGS | set(MAIL_ONLY_TAG_NAMES.split())
 MAIL_ATTRIBUTES = {
     "*": {"align", "bgcolor", "dir", "height", "style", "valign", "width"},
     "a": {"href"},
@@ -44,26 +32,14 @@ MAIL_ATTRIBUTES = {
     "th": {"colspan", "rowspan"},
 }
 # None of these can load a URL or move content over the rest of the screen.
-MAIL_STYLE_PROPERTIES = {
-    *(
-        "background-color",
-        "border-collapse",
-        "border-radius",
-        "border-spacing",
-        "color",
-        "direction",
-        "display",
-    ),
-    *("float", "font", "font-family", "font-size", "font-style", "font-weight", "height", "letter-spacing"),
-    *("line-height", "list-style-type", "max-width", "text-align", "text-decoration", "text-transform"),
-    *("vertical-align", "white-space", "width", "word-break"),
-    *(
-        f"{box}{side}"
-        for box in ("margin", "padding", "border")
-        for side in ("", "-top", "-right", "-bottom", "-left")
-    ),
-    *(f"border-{aspect}" for aspect in ("color", "style", "width")),
-}
+MAIL_STYLE_PROPERTY_NAMES = """
+background-color border border-bottom border-collapse border-color border-left border-radius border-right
+border-spacing border-style border-top border-width color direction display float font font-family font-size
+font-style font-weight height letter-spacing line-height list-style-type margin margin-bottom margin-left
+margin-right margin-top max-width padding padding-bottom padding-left padding-right padding-top text-align
+text-decoration text-transform vertical-align white-space width word-break
+"""
+MAIL_STYLE_PROPERTIES = set(MAIL_STYLE_PROPERTY_NAMES.split())
 REMOTE_URL_PATTERN = re.compile(r"https?://", re.IGNORECASE)
 EMBEDDED_IMAGE_PATTERN = re.compile(r"cid:|data:image/(?:gif|jpeg|png|webp);base64,", re.IGNORECASE)
 
@@ -142,7 +118,7 @@ def _keep_background_colors(body: HtmlElement) -> None:
     """The `background` shorthand is dropped because it can load a URL, so copy its colour."""
     for element in body.xpath("descendant-or-self::*[contains(@style, 'background:') or @bgcolor]"):
         css = element.get("style", "")
-        if color := parse_style(css).background_color or find_color(element.get("bgcolor", "")):
+        if color := parse_style(css).background_color or find_attribute_color(element.get("bgcolor", "")):
             channels = ", ".join(str(round(channel * 255)) for channel in color[:3])
             element.set(
                 "style", remove_control_characters(f"{css};background-color:rgba({channels}, {color.alpha})")

@@ -6,9 +6,14 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 import tinycss2
-from tinycss2.color3 import RGBA, parse_color
+from tinycss2.color3 import RGBA
+from tinycss2.color4 import Color, parse_color
 
 LENGTH_PATTERN = re.compile(r"(-?\d*\.?\d+)(px|pt|r?em|%|in|cm|mm)?")
+# The style, variant and weight that precede the size in the `font` shorthand.
+FONT_PREFIX_PATTERN = re.compile(r"\A(?:(?:[a-z-]+|[1-9]00)\s+)+")
+HEX_DIGITS_PATTERN = re.compile(r"[0-9a-f]{6}", re.IGNORECASE)
+RGB_COLOR_SPACES = ("srgb", "hsl", "hwb")
 PIXELS_PER_UNIT = {
     None: 1,
     "px": 1,
@@ -35,7 +40,6 @@ class Style:
     is_font_tiny: bool | None = None
     color: RGBA | None = None
     background_color: RGBA | None = None
-    has_background_image: bool = False
 
 
 @lru_cache(maxsize=4_096)
@@ -44,7 +48,7 @@ def parse_style(css: str) -> Style:
     declarations = [item for item in tinycss2.parse_blocks_contents(tokens) if item.type == "declaration"]
     declarations.sort(key=lambda declaration: declaration.important)
     values = {item.lower_name: tinycss2.serialize(item.value).strip().lower() for item in declarations}
-    font_size = _parse_pixels(values.get("font-size") or values.get("font", ""))
+    font_size = _parse_pixels(values.get("font-size") or FONT_PREFIX_PATTERN.sub("", values.get("font", "")))
     background = f"{values.get('background-color', '')} {values.get('background', '')}"
     background_color = find_color(background)
     return Style(
@@ -53,22 +57,26 @@ def parse_style(css: str) -> Style:
         is_font_tiny=None if font_size is None else font_size <= MAX_INVISIBLE_PIXELS,
         color=find_color(values.get("color", "")),
         background_color=background_color if background_color and background_color.alpha else None,
-        has_background_image="url(" in background + values.get("background-image", ""),
     )
 
 
 @lru_cache(maxsize=1_024)
 def find_color(css_value: str) -> RGBA | None:
-    colors = map(parse_color, tinycss2.parse_component_value_list(css_value))
-    return next((color for color in colors if isinstance(color, RGBA)), None)
+    for color in map(parse_color, tinycss2.parse_component_value_list(css_value)):
+        if isinstance(color, Color) and color.space in RGB_COLOR_SPACES:
+            red, green, blue = (min(max(channel or 0, 0), 1) for channel in color.to("srgb").coordinates)
+            return RGBA(red, green, blue, color.alpha)
+    return None
 
 
-def is_color_invisible(color: RGBA, background_color: RGBA | None) -> bool:
-    if color.alpha <= MAX_INVISIBLE_OPACITY:
-        return True
-    if background_color is None:
-        return False
-    return math.dist(color[:3], background_color[:3]) <= MAX_INVISIBLE_COLOR_DISTANCE
+def find_attribute_color(value: str) -> RGBA | None:
+    """Unlike CSS, the `color` and `bgcolor` attributes accept hexadecimal digits without "#"."""
+    return find_color(f"#{value}" if HEX_DIGITS_PATTERN.fullmatch(value) else value)
+
+
+def is_color_invisible(color: RGBA, background_color: RGBA) -> bool:
+    distance = math.dist(color[:3], background_color[:3])
+    return color.alpha <= MAX_INVISIBLE_OPACITY or distance <= MAX_INVISIBLE_COLOR_DISTANCE
 
 
 def _parse_pixels(css_value: str) -> float | None:
