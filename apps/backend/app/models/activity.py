@@ -16,7 +16,7 @@ class ActivityType(StrEnum):
 
 class ActivityEvent(UserOwnedRow, table=True):
     __tablename__ = "activity_events"
-    __table_args__ = (Index(None, "user_id", "at", "type"),)
+    __table_args__ = (Index(None, "user_id", "type", "at"),)
 
     type: ActivityType = Field(primary_key=True, sa_type=build_enum_type(ActivityType))
     # The id of the reply, email, draft or note, which makes recording idempotent.

@@ -13,7 +13,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from app.clock import get_utc_now
 from app.context import AppContext
 from app.errors import NotFoundError
-from app.models.activity import ActivityEvent, ActivityType, DailyUsage
+from app.models.activity import ActivityEvent, ActivityTotal, ActivityType, DailyUsage
 from app.models.users import User, UserRole, UserStatus
 from app.schemas.analytics import AnalyticsPublic, DailyMessageCount, MemberUsage, TimeSavedTerm
 from app.services.streaks import calculate_streaks
@@ -100,12 +100,19 @@ async def _sum_usage_by_day(session: AsyncSession, user_filter: ColumnElement[bo
 async def _count_events_by_user(
     session: AsyncSession, user_filter: ColumnElement[bool], week_start: datetime
 ) -> defaultdict[UUID, EventCounts]:
-    this_week_count = func.count().filter(col(ActivityEvent.at) >= week_start)
+    this_week_count = (
+        select(func.count())
+        .where(
+            ActivityEvent.user_id == ActivityTotal.user_id,
+            ActivityEvent.type == ActivityTotal.type,
+            ActivityEvent.at >= week_start,
+        )
+        .scalar_subquery()
+    )
     rows = await session.exec(
-        select(col(ActivityEvent.user_id), col(ActivityEvent.type), this_week_count, func.count())
+        select(ActivityTotal.user_id, ActivityTotal.type, this_week_count, ActivityTotal.event_count)
         .join(User)
         .where(user_filter)
-        .group_by(col(ActivityEvent.user_id), col(ActivityEvent.type))
     )
     counts_by_user_id: defaultdict[UUID, EventCounts] = defaultdict(EventCounts)
     for user_id, activity_type, this_week, all_time in rows:

@@ -1,8 +1,9 @@
 """Issuing, renewing and revoking invites. Sign-in accepts them."""
 
-from datetime import datetime, timedelta
+from datetime import timedelta
 from uuid import UUID
 
+from pydantic import AwareDatetime
 from sqlmodel import col, select, tuple_
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -44,7 +45,7 @@ class InviteClosedError(AppError):
 
 
 class InviteCursor(RequestModel):
-    created_at: datetime
+    created_at: AwareDatetime
     id: UUID
 
 

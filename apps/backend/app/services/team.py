@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, func, literal, select, tuple_, update
+from sqlmodel import col, func, literal, or_, select, tuple_, update
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from app.context import AppContext
@@ -12,6 +12,7 @@ from app.models.invites import Invite, InviteStatus
 from app.models.users import User, UserRole, UserStatus
 from app.schemas.base import Page, RequestModel
 from app.schemas.team import MemberPublic
+from app.services.chat.leases import interrupt_replies
 from app.services.cursors import decode_cursor, encode_cursor
 from app.services.mail_connections import erase_mailbox
 from app.services.organization_locks import write_as_admin
@@ -64,10 +65,13 @@ async def remove_member(context: AppContext, admin: User, user_id: UUID) -> None
         member.status = UserStatus.REMOVED
         member_transaction.save(member)
         await revoke_sessions(transaction, member.id)
+        await interrupt_replies(member_transaction)
         await erase_mailbox(member_transaction)
         await transaction.session.exec(
             update(Invite)
-            .where(col(Invite.invited_by) == member.id, col(Invite.status) == InviteStatus.PENDING)
+            .filter_by(org_id=member.org_id, status=InviteStatus.PENDING)
+            # An invite to the address that the member has since changed to would let them sign in again.
+            .where(or_(col(Invite.invited_by) == member.id, col(Invite.email) == member.email))
             .values(status=InviteStatus.REVOKED)
         )
 

@@ -8,8 +8,9 @@ from hypothesis import strategies as st
 from sqlalchemy import event
 from sqlmodel import text
 
-from app.models.activity import ActivityEvent, ActivityType
+from app.models.activity import ActivityType
 from app.models.users import User
+from app.services.activity import record_activity
 from dev.usage import UsageDay, record_usage
 
 # A day on which each zone changes its UTC offset, by an hour unless noted.
@@ -31,6 +32,10 @@ INSERT_DAILY_USAGE = """
 INSERT_WEEKLY_EVENTS = """
     INSERT INTO activity_events (user_id, type, id, at)
     SELECT id, 'chat_reply', days_ago, current_date - days_ago FROM users, generate_series(0, 364, 7) days_ago
+"""
+INSERT_TOTALS = """
+    INSERT INTO activity_totals (user_id, type, event_count)
+    SELECT user_id, type, count(*) FROM activity_events GROUP BY user_id, type
 """
 
 local_times = st.sampled_from([time(0, 0), time(2, 30), time(23, 59)]) | st.times()
@@ -82,7 +87,7 @@ async def add_members_with_a_year_of_activity(context, admin, member_count):
             for index in range(member_count)
         )
         await transaction.session.flush()
-        for statement in (INSERT_DAILY_USAGE, INSERT_WEEKLY_EVENTS):
+        for statement in (INSERT_DAILY_USAGE, INSERT_WEEKLY_EVENTS, INSERT_TOTALS):
             await transaction.session.exec(text(statement))
 
 
@@ -113,16 +118,22 @@ async def test_each_activity_saves_its_minutes(context, member, field, expected_
     assert (await get_analytics(member))["minutesSavedAllTime"] == expected_minutes
 
 
+async def test_event_that_is_recorded_twice_saves_time_once(context, member):
+    async with context.database.write_for_user(member.user_id) as transaction:
+        await record_activity(transaction, ActivityType.NOTE_CREATED, "first")
+        await record_activity(transaction, ActivityType.NOTE_CREATED, "first", "second")
+
+    assert (await get_analytics(member))["minutesSavedAllTime"] == 2
+
+
 async def test_week_starts_on_monday_in_the_members_time_zone(context, time_machine, create_member):
     monday = datetime(2027, 1, 11, tzinfo=ZoneInfo("Pacific/Auckland"))
     time_machine.move_to(monday + timedelta(hours=1))
     member = await create_member(is_connected=False)
     await member.client.patch("/me", json={"timezone": "Pacific/Auckland"})
-    async with context.database.write() as transaction:
-        transaction.session.add_all(
-            ActivityEvent(user_id=member.user_id, type=ActivityType.NOTE_CREATED, id=str(at), at=at)
-            for at in (monday - timedelta(seconds=1), monday)
-        )
+    async with context.database.write_for_user(member.user_id) as transaction:
+        for at in (monday - timedelta(seconds=1), monday):
+            await record_activity(transaction, ActivityType.NOTE_CREATED, uuid4(), at=at)
 
     analytics = await get_analytics(member)
 

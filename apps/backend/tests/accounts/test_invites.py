@@ -1,6 +1,9 @@
 import asyncio
+import json
+from base64 import urlsafe_b64encode
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from uuid import uuid4
 
 import pytest
 
@@ -22,6 +25,10 @@ from tests.accounts.helpers import (
         "Lena Berg <lena@contoso.example>",
         '"Berg, Lena" <LENA@contoso.example>;',
         "mailto:lena@contoso.example",
+        "MAILTO:lena@contoso.example",
+        "Berg, Lena J. <lena@contoso.example>",
+        "\u202alena@contoso.example\u202c",
+        "lena@contoso.example.",
     ],
 )
 async def test_email_is_normalized(client, email):
@@ -32,7 +39,14 @@ async def test_email_is_normalized(client, email):
 
 @pytest.mark.parametrize(
     "email",
-    ["", "lena", "lena@contoso", f"{INVITEE}, sam@contoso.example", f"{INVITEE}\nBcc: sam@contoso.example"],
+    [
+        "",
+        "lena",
+        "lena@contoso",
+        f"{INVITEE}, sam@contoso.example",
+        f"{INVITEE}; Sam <sam@contoso.example>",
+        f"{INVITEE}\nBcc: sam@contoso.example",
+    ],
 )
 async def test_invalid_email_is_refused(client, email):
     response = await client.post("/invites", json={"email": email, "role": "member"})
@@ -133,3 +147,11 @@ async def test_eleventh_email_to_one_address_in_an_hour_is_refused(client, time_
     responses = [await client.post(f"/invites/{invite['id']}/resend") for _ in range(10)]
 
     assert [response.status_code for response in responses] == [200] * 9 + [429]
+
+
+async def test_cursor_without_a_time_zone_is_refused(client):
+    position = json.dumps({"created_at": "2027-01-01T00:00:00", "id": str(uuid4())})
+
+    response = await client.get("/invites", params={"cursor": urlsafe_b64encode(position.encode()).decode()})
+
+    assert get_error(response) == (422, "invalid_cursor")

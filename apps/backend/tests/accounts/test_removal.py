@@ -6,6 +6,7 @@ import pytest
 from sqlmodel import select
 
 from app.models.sessions import UserSession
+from app.models.users import User
 from dev.flows import run_authorization
 from tests.accounts.helpers import (
     INVITEE,
@@ -20,6 +21,7 @@ from tests.accounts.helpers import (
     run_queued_on_counter_lock,
     run_queued_on_organization_lock,
 )
+from tests.chat.helpers import Chat, start_paused_reply
 
 
 @pytest.fixture
@@ -179,3 +181,24 @@ async def test_consent_that_races_with_removal_stores_no_token(context, colleagu
     await run_queued_on_counter_lock(context, colleague.user_id, remove_colleague(), consent_request)
 
     assert (await get_mail_connection(context, colleague)).encrypted_refresh_token is None
+
+
+async def test_removal_ends_a_reply_that_is_being_generated(colleague, remove_colleague, fake_model):
+    paused = await start_paused_reply(Chat(colleague.client), fake_model)
+
+    await remove_colleague()
+    fake_model.resume_responses()
+
+    assert "second half" not in (await paused.request).text
+
+
+async def test_removal_revokes_an_invite_to_the_members_changed_address(
+    context, client, colleague, remove_colleague
+):
+    invite = await create_invite(client)
+    async with context.database.write() as transaction:
+        (await transaction.session.get_one(User, colleague.user_id)).email = invite["email"]
+
+    await remove_colleague()
+
+    assert (await get_invite(client, invite["id"]))["status"] == "revoked"
