@@ -50,6 +50,8 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
         Index(None, "user_id", "triage", "handled", "received_at", "id"),
         Index("ix_emails_read_pending", "user_id", postgresql_where=text("is_read_pending")),
         Index(None, "user_id", "follow_up_at", postgresql_where=text("follow_up_at IS NOT NULL")),
+        Index(None, "user_id", "snoozed_until", postgresql_where=text("snoozed_until IS NOT NULL")),
+        Index("ix_emails_sender", "user_id", text("lower(from_address)")),
         Index("ix_emails_pending", "user_id", "received_at", postgresql_where=text("triage = 'pending'")),
         Index(
             "ix_emails_triage_retry", "triage_retry_at", postgresql_where=text("triage_retry_at IS NOT NULL")

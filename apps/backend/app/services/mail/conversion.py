@@ -20,9 +20,9 @@ from app.models.emails import (
 )
 from app.models.users import User
 from app.services.mail.follow_ups import asks_for_answer, compute_follow_up_time
-from app.services.mail.message_kinds import is_automatic_mail, is_forward, is_reply
+from app.services.mail.message_kinds import is_automatic_mail, is_reply
 from app.services.mail.search_terms import build_search_entry
-from app.services.mail_content import extract_unique_text
+from app.services.mail_content import extract_unique_text, is_forward_subject
 from app.services.mail_content.document import MAX_HTML_CHARACTERS
 
 UNKNOWN_SENDER_NAME = "Unknown sender"
@@ -129,5 +129,5 @@ def _expects_answer(email: EmailItem, user: User) -> bool:
         return False
     addresses = {recipient["address"].lower() for recipient in (*email.to, *email.cc, *email.bcc)}
     # A reply or forward inherits its subject, so a question there is not the user's.
-    own_subject = "" if is_reply(email) or is_forward(email) else email.subject
+    own_subject = "" if is_reply(email) or is_forward_subject(email.subject) else email.subject
     return bool(addresses - {user.email}) and asks_for_answer(f"{own_subject}\n{email.unique_body_text}")

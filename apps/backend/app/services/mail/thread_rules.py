@@ -13,7 +13,8 @@ from sqlmodel import col, inspect, select
 from app.database.transactions import UserTransaction
 from app.models.drafts import Draft
 from app.models.emails import EmailItem, MailFolder
-from app.services.mail.message_kinds import is_automatic_mail, is_forward, is_reply
+from app.services.mail.message_kinds import is_automatic_mail, is_reply
+from app.services.mail_content import is_forward_subject
 
 
 async def apply_thread_rules(transaction: UserTransaction, new_emails: Sequence[EmailItem]) -> None:
@@ -73,7 +74,9 @@ async def _select_replies_from_other_clients(
     transaction: UserTransaction, emails: Sequence[EmailItem]
 ) -> list[EmailItem]:
     """After a reply from this app, the user decides whether the thread is done."""
-    sent_emails = [email for email in emails if email.folder is MailFolder.SENT and not is_forward(email)]
+    sent_emails = [
+        email for email in emails if email.folder is MailFolder.SENT and not is_forward_subject(email.subject)
+    ]
     if not sent_emails:
         return []
     draft_message_ids = await transaction.session.exec(
