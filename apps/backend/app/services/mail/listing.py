@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import AwareDatetime
-from sqlalchemy import ColumnElement, literal, select, tuple_
+from sqlalchemy import ColumnElement, bindparam, literal, select, tuple_
 from sqlmodel import and_, col, inspect, or_
 
 from app.clock import get_utc_now
@@ -25,7 +25,8 @@ class EmailCursor(RequestModel):
 
 
 def build_segment_conditions(segment: MailSegment) -> list[ColumnElement[bool]]:
-    now = get_utc_now()
+    # The time is read when the statement runs, so that a caller can build its statement once.
+    now = bindparam("now", callable_=get_utc_now, type_=col(EmailItem.received_at).type)
     snoozed_until = col(EmailItem.snoozed_until)
     is_unhandled = ~col(EmailItem.handled)
     match segment:

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Text, bindparam, cast
+from sqlalchemy import BindParameter, ColumnElement, Text, Uuid, bindparam, cast
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -20,7 +20,7 @@ def build_match_condition(query: str | BindParameter[str]) -> ColumnElement[bool
 
 
 def _build_ranked_search() -> SelectOfScalar[EmailItem]:
-    user_id, query = bindparam("user_id"), bindparam("query", type_=Text)
+    user_id, query = bindparam("user_id", type_=Uuid[UUID]()), bindparam("query", type_=Text)
     matches = (
         select(EmailSearchEntry.email_id, EmailSearchEntry.received_at, EmailSearchEntry.vector)
         .where(EmailSearchEntry.user_id == user_id, build_match_condition(query))
