@@ -30,7 +30,8 @@ console.log(`Preview: ${PREVIEW_URL}`);
 // A phone reaches Metro only when PUBLIC_URL exposes the API to it too.
 const hostOption = PUBLIC_URL ? '--lan' : '--localhost';
 const expoPath = fileURLToPath(import.meta.resolve('expo/bin/cli'));
-const metro = spawn(process.execPath, [expoPath, 'start', hostOption, '--port', previewPort], {
+const expoArguments = ['start', '--dev-client', hostOption, '--port', previewPort];
+const metro = spawn(process.execPath, [expoPath, ...expoArguments], {
   cwd: fileURLToPath(new URL('../apps/mobile/dev', import.meta.url)),
   stdio: 'inherit',
   env: {

@@ -30,10 +30,12 @@ export function MessageList({ emails, unreadEmailIds }: MessageListProps) {
       .map((email) => email.id)
       .filter((id) => !expandedIds.includes(id));
   });
-  const [hiddenCount, setHiddenCount] = useState(() => {
+  const [foldedCount, setFoldedCount] = useState(() => {
     const count = emails.findIndex((email) => !collapsedIds.includes(email.id)) - 1;
-    return count >= MIN_HIDDEN_COUNT ? Math.min(count, emails.length - 2) : 0;
+    return count >= MIN_HIDDEN_COUNT ? count : 0;
   });
+  // The first and the newest message stay visible even after others are deleted.
+  const hiddenCount = Math.max(0, Math.min(foldedCount, emails.length - 2));
 
   function renderMessage(email: EmailItem) {
     return collapsedIds.includes(email.id) && email !== emails.at(-1) ? (
@@ -52,7 +54,7 @@ export function MessageList({ emails, unreadEmailIds }: MessageListProps) {
       {emails.slice(0, 1).map(renderMessage)}
       {hiddenCount > 0 && (
         <Touchable
-          onPress={() => setHiddenCount(Math.max(0, hiddenCount - REVEAL_COUNT))}
+          onPress={() => setFoldedCount(hiddenCount - REVEAL_COUNT)}
           style={[styles.row, styles.fold]}
         >
           <Divider style={styles.fill} />
