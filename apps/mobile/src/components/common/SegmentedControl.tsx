@@ -13,7 +13,7 @@ const sizes = {
   medium: { segmentHeight: 38, textVariant: 'row' },
 } as const;
 
-export interface SegmentOption<Value> {
+interface SegmentOption<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;

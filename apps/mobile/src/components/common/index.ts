@@ -23,7 +23,7 @@ export { OfflineState } from './OfflineState';
 export { Screen } from './Screen';
 export { SearchField } from './SearchField';
 export { SectionLabel } from './SectionLabel';
-export { SegmentedControl, type SegmentOption } from './SegmentedControl';
+export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetProvider } from './SheetProvider';
 export { Skeleton, SkeletonGroup } from './Skeleton';
