@@ -47,15 +47,17 @@ def _compute_bm25_scores(documents: Sequence[tuple[str, ...]], query_stems: set[
         return {}
     document_counts = Counter(stem for stems in matches.values() for stem in stems)
     average_length = sum(map(len, documents)) / len(documents)
-
-    def compute_term_score(stem: str, document: tuple[str, ...]) -> float:
-        # The classic IDF is negative for a stem in most documents, which would hide a user's only memory.
-        idf = math.log1p((len(documents) - document_counts[stem] + 0.5) / (document_counts[stem] + 0.5))
-        frequency = document.count(stem)
-        length_ratio = 1 - BM25_B + BM25_B * len(document) / average_length
-        return idf * frequency * (BM25_K1 + 1) / (frequency + BM25_K1 * length_ratio)
-
-    return {
-        index: math.fsum(compute_term_score(stem, documents[index]) for stem in stems)
-        for index, stems in matches.items()
+    # The classic IDF is negative for a stem in most documents, which would hide a user's only memory.
+    idfs = {
+        stem: math.log1p((len(documents) - count + 0.5) / (count + 0.5))
+        for stem, count in document_counts.items()
     }
+
+    def compute_score(document: tuple[str, ...], stems: set[str]) -> float:
+        saturation = BM25_K1 * (1 - BM25_B + BM25_B * len(document) / average_length)
+        return math.fsum(
+            idfs[stem] * document.count(stem) * (BM25_K1 + 1) / (document.count(stem) + saturation)
+            for stem in stems
+        )
+
+    return {index: compute_score(documents[index], stems) for index, stems in matches.items()}

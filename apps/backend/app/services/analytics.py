@@ -110,7 +110,7 @@ async def _count_events_by_user(
         .scalar_subquery()
     )
     rows = await session.exec(
-        select(ActivityTotal.user_id, ActivityTotal.type, this_week_count, ActivityTotal.event_count)
+        select(ActivityTotal.user_id, col(ActivityTotal.type), this_week_count, ActivityTotal.event_count)
         .join(User)
         .where(user_filter)
     )

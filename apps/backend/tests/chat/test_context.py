@@ -170,3 +170,16 @@ async def test_long_thread_does_not_displace_other_open_mail(chat, member, budge
     await chat.send_message("Hello")
 
     assert "Can you approve the budget of 184,000 euros?" in list_block_texts(fake_model, "mail")
+
+
+async def test_snoozed_mail_is_included_once_its_snooze_ends(
+    chat, client, budget_mail, fake_model, time_machine
+):
+    snoozed_until = get_utc_now() + timedelta(hours=1)
+    await client.patch(f"/mail/{budget_mail.id}", json={"snoozedUntil": snoozed_until.isoformat()})
+    await chat.send_message("Hello")
+    time_machine.move_to(snoozed_until + timedelta(minutes=1))
+
+    await chat.send_message("Hello again")
+
+    assert len(list_block_texts(fake_model, "mail")) == 1

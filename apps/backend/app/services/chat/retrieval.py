@@ -25,6 +25,7 @@ THREAD_MESSAGE_COUNT = 10
 # An item that is overdue by more than this no longer ranks above new mail.
 OVERDUE_PERIOD = timedelta(days=2)
 
+# Building a statement takes about as long as running it, so those that precede every reply are built once.
 HISTORY_QUERY = (
     select(col(Message.role), col(Message.content), col(Message.proposals))
     .where(
@@ -36,6 +37,32 @@ HISTORY_QUERY = (
     )
     .order_by(col(Message.created_at).desc())
     .limit(HISTORY_MESSAGE_COUNT)
+)
+DEADLINE = case((col(EmailItem.due_at) > bindparam("earliest_deadline"), col(EmailItem.due_at)))
+URGENCY_ORDER = (DEADLINE.nulls_last(), col(EmailItem.received_at).desc())
+CANDIDATES = (
+    select(EmailItem.id, EmailItem.thread_id, DEADLINE.label("deadline"), EmailItem.received_at)
+    .where(EmailItem.user_id == bindparam("user_id"), *build_segment_conditions(MailSegment.NEEDS_ACTION))
+    .order_by(*URGENCY_ORDER)
+    .limit(CANDIDATE_EMAIL_COUNT)
+    .subquery()
+)
+FIRST_IDS_PER_THREAD = (
+    select(CANDIDATES.c.id)
+    .ext(distinct_on(CANDIDATES.c.thread_id))
+    .order_by(CANDIDATES.c.thread_id, CANDIDATES.c.deadline.nulls_last(), CANDIDATES.c.received_at.desc())
+)
+NEEDS_ACTION_QUERY = (
+    select(EmailItem)
+    .where(EmailItem.user_id == bindparam("user_id"), col(EmailItem.id).in_(FIRST_IDS_PER_THREAD))
+    .order_by(*URGENCY_ORDER)
+    .limit(NEEDS_ACTION_THREAD_COUNT)
+)
+WAITING_QUERY = (
+    select(EmailItem)
+    .where(EmailItem.user_id == bindparam("user_id"), *build_segment_conditions(MailSegment.WAITING))
+    .order_by(col(EmailItem.follow_up_at).desc())
+    .limit(WAITING_THREAD_COUNT)
 )
 
 
@@ -54,35 +81,12 @@ async def list_earlier_messages(session: AsyncSession, message: Message) -> list
 
 async def list_needs_action_emails(session: AsyncSession, user_id: UUID) -> list[EmailItem]:
     """Return one open message per thread: the nearest deadlines first, then the newest."""
-    deadline = case((col(EmailItem.due_at) > get_utc_now() - OVERDUE_PERIOD, col(EmailItem.due_at)))
-    candidates = (
-        select(EmailItem.id, EmailItem.thread_id, deadline.label("deadline"), EmailItem.received_at)
-        .where(EmailItem.user_id == user_id, *build_segment_conditions(MailSegment.NEEDS_ACTION))
-        .order_by(deadline.nulls_last(), col(EmailItem.received_at).desc())
-        .limit(CANDIDATE_EMAIL_COUNT)
-        .subquery()
-    )
-    first_ids = (
-        select(candidates.c.id)
-        .ext(distinct_on(candidates.c.thread_id))
-        .order_by(candidates.c.thread_id, candidates.c.deadline.nulls_last(), candidates.c.received_at.desc())
-    )
-    emails = await session.exec(
-        select(EmailItem)
-        .where(EmailItem.user_id == user_id, col(EmailItem.id).in_(first_ids))
-        .order_by(deadline.nulls_last(), col(EmailItem.received_at).desc())
-        .limit(NEEDS_ACTION_THREAD_COUNT)
-    )
-    return list(emails)
+    parameters = {"user_id": user_id, "earliest_deadline": get_utc_now() - OVERDUE_PERIOD}
+    return list(await session.exec(NEEDS_ACTION_QUERY, params=parameters))
 
 
 async def list_waiting_emails(session: AsyncSession, user_id: UUID) -> list[EmailItem]:
-    emails = await session.exec(
-        select(EmailItem)
-        .where(EmailItem.user_id == user_id, *build_segment_conditions(MailSegment.WAITING))
-        .order_by(col(EmailItem.follow_up_at).desc())
-        .limit(WAITING_THREAD_COUNT)
-    )
+    emails = await session.exec(WAITING_QUERY, params={"user_id": user_id})
     return _take_first_per_thread(emails.all())
 
 
