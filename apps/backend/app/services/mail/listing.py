@@ -26,7 +26,7 @@ class EmailCursor(RequestModel):
 
 def build_segment_conditions(segment: MailSegment) -> list[ColumnElement[bool]]:
     # The time is read when the statement runs, so that a caller can build its statement once.
-    now = bindparam("now", callable_=get_utc_now, type_=col(EmailItem.received_at).type)
+    now = bindparam("now", callable_=get_utc_now, type_=inspect(EmailItem).columns.received_at.type)
     snoozed_until = col(EmailItem.snoozed_until)
     is_unhandled = ~col(EmailItem.handled)
     match segment:
