@@ -9,7 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { countCharacters } from '@/utils/text';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
-const MAX_VISIBLE_LINE_COUNT = 5;
+const MAX_INPUT_HEIGHT = 140;
 
 interface ComposerProps {
   /** Null in a new chat. */
@@ -57,7 +57,7 @@ export function Composer({ conversationId, suggestions, onSend, onStop }: Compos
       {characterCount >= COUNTER_THRESHOLD && (
         <View style={styles.limit}>
           <Text role="alert" variant="caption" color="errorText" style={styles.limitMessage}>
-            {isTooLong ? 'Too long to send. Shorten it, or split it in two.' : ''}
+            {isTooLong ? 'Too long to send.' : ''}
           </Text>
           <CharacterCounter text={content} maxLength={MAX_MESSAGE_LENGTH} />
         </View>
@@ -75,7 +75,6 @@ export function Composer({ conversationId, suggestions, onSend, onStop }: Compos
           multiline
           aria-label="Ask anything"
           placeholder="Ask anything"
-          numberOfLines={text === '' ? 1 : MAX_VISIBLE_LINE_COUNT}
           value={text}
           onChangeText={changeText}
           style={styles.input}
@@ -122,5 +121,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     boxShadow: shadows.card,
   },
-  input: { flex: 1, alignSelf: 'center', paddingVertical: 10 },
+  input: { flex: 1, alignSelf: 'center', maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 10 },
 });

@@ -54,7 +54,7 @@ export function ConversationMenu({
       <Dialog
         isVisible={step === 'delete'}
         title="Delete conversation?"
-        message={`“${conversation.title}” and its messages will be deleted. Its notes and memories stay.`}
+        message={`“${conversation.title}” and its messages will be deleted. You keep its notes and memories.`}
         confirmLabel="Delete"
         isDestructive
         onConfirm={() => {

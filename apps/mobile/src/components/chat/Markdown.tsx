@@ -91,7 +91,11 @@ function List({ token }: { token: Tokens.List }) {
     <View role="list" style={styles.blocks}>
       {token.items.map((item, index) => (
         <View key={index} role="listitem" style={styles.listItem}>
-          <Text variant="body" style={styles.listMarker}>
+          <Text
+            variant="body"
+            weight={token.ordered ? 'regular' : 'bold'}
+            style={styles.listMarker}
+          >
             {formatListMarker(token, index)}
           </Text>
           <View style={styles.listContent}>

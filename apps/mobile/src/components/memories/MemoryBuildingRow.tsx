@@ -13,9 +13,7 @@ export function MemoryBuildingRow() {
         icon={isEnabled ? 'bulb-outline' : 'pause-outline'}
         title={TITLE}
         subtitle={
-          isEnabled
-            ? 'Only from what you write yourself.'
-            : 'Paused. Saved memories are still used.'
+          isEnabled ? 'Only from what you write yourself.' : 'Paused. Nothing new is learned.'
         }
         trailing={<Switch label={TITLE} value={isEnabled} onValueChange={setEnabled} />}
       />
