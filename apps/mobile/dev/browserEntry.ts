@@ -9,5 +9,10 @@ if (window.location.pathname === '/auth/callback') {
   // This is the sign-in popup. It passes its URL to the opener, which closes it.
   maybeCompleteAuthSession();
 } else {
+  // A phone's multiline TextInput grows with its text; by default a textarea does not.
+  document.head.insertAdjacentHTML(
+    'beforeend',
+    '<style>textarea { field-sizing: content }</style>',
+  );
   launchApp(createBrowserPlatform(window.cleardayApiUrl ?? getApiUrl()));
 }

@@ -10,10 +10,11 @@ import {
   pressButton,
   seedMailbox,
   selectSegment,
+  waitForMailSync,
 } from './support/inbox';
 
 test('acceptance check 7: mail sync and triage', async ({ page, member, openApp }) => {
-  const firstSync = page.waitForResponse('**/mail/sync');
+  const firstSync = waitForMailSync(page);
   await openApp('/inbox');
   await firstSync;
   for (const mail of [BUDGET_REQUEST, SURVEY_REQUEST, OFFICE_UPDATE])
@@ -194,7 +195,7 @@ test('a background sync notifies, and a tap opens the thread', async ({
   member,
   openApp,
 }) => {
-  const firstSync = page.waitForResponse('**/mail/sync');
+  const firstSync = waitForMailSync(page);
   await openApp('/settings');
   await firstSync;
   await page.getByRole('switch', { name: 'Notifications' }).click();

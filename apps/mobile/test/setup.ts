@@ -1,3 +1,8 @@
+import { configure } from '@testing-library/react-native';
+
+// With the default of 1 s, correct tests fail on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
+
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );

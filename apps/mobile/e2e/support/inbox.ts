@@ -35,6 +35,11 @@ export async function seedMailbox(member: Member, mails: MailOptions[]): Promise
   await member.syncMail();
 }
 
+/** Call it before the app opens. The wait includes the launch, so only the test's timeout applies. */
+export function waitForMailSync(page: Page): Promise<unknown> {
+  return page.waitForResponse('**/mail/sync', { timeout: 0 });
+}
+
 export function getThreadRow(page: Page, subject: string): Locator {
   const name = `, ${subject}, `;
   return page.getByRole('button', { name }).or(page.getByRole('checkbox', { name }));

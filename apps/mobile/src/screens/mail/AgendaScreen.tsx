@@ -20,7 +20,7 @@ export function AgendaScreen({ navigation }: RootScreenProps<'Agenda'>) {
     >
       {!events && <ListSkeleton variant="card" />}
       {events?.length === 0 && (
-        <CacheFallback>
+        <CacheFallback skeleton="card">
           <EmptyState
             illustration="calendar"
             title="A clear day"

@@ -25,7 +25,7 @@ export function ThreadScreen({ navigation, route }: RootScreenProps<'Thread'>) {
       {thread === undefined &&
         (isError ? <ErrorState onRetry={retry} /> : <ListSkeleton variant="card" rowCount={2} />)}
       {thread === null && (
-        <CacheFallback>
+        <CacheFallback skeleton="card">
           <EmptyState
             illustration="mail"
             title="This thread is gone"
