@@ -1,5 +1,6 @@
 """One deployment serves the whole run. Each test has its own members and starts with every process up."""
 
+import signal
 import ssl
 from contextlib import AsyncExitStack
 from dataclasses import replace
@@ -25,6 +26,11 @@ from fault_tests.support.injection import create_unpooled_engine
 from fault_tests.support.members import Member, wait_until_healthy
 from fault_tests.support.polling import TIMEOUT_SECONDS
 from fault_tests.support.providers import serve_providers
+
+
+def pytest_configure():
+    """Makes SIGTERM run the teardown, without which the servers would outlive a cancelled run."""
+    signal.signal(signal.SIGTERM, signal.default_int_handler)
 
 
 def pytest_collection_modifyitems(items):

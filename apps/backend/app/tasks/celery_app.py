@@ -88,7 +88,7 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
 
 
 async def _run_job(
-    function: JobFunction, context: AppContext, arguments: tuple[JobArgument, ...], request_id: str
+    function: JobFunction, context: AppContext, arguments: tuple[JobArgument, ...], request_id: str | None
 ) -> None:
     with structlog.contextvars.bound_contextvars(job=function.__name__, request_id=request_id):
         try:

@@ -91,10 +91,16 @@ class Deployment:
         for process in self.processes:
             process.kill()
 
-    def find_worker(self, client_port):
-        """Returns the worker that opened the connection from `client_port`."""
-        [worker] = [worker for worker in self.workers if client_port in worker.list_local_ports()]
+    def find_worker(self, connection):
+        """Returns the worker that opened `connection`."""
+        [worker] = [worker for worker in self.workers if connection in worker.list_connections()]
         return worker
+
+    def kill_worker(self, connection):
+        """Kills the worker that opened `connection`, and launches it again as a supervisor would."""
+        worker = self.find_worker(connection)
+        worker.kill()
+        worker.launch()
 
     async def run_python(self, *arguments):
         return await asyncio.to_thread(

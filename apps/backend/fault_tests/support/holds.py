@@ -5,18 +5,19 @@ import re
 from dataclasses import dataclass, field
 
 from fault_tests.support.polling import wait_until
+from fault_tests.support.processes import ConnectionPorts
 
 
 @dataclass
 class Hold:
     step_pattern: str
     match_text: str
-    client_port: int | None = None
+    connection: ConnectionPorts | None = None
     _continues: asyncio.Future[bool] = field(default_factory=asyncio.Future)
 
     async def wait_until_reached(self):
-        """Returns the port from which the paused call came."""
-        return await wait_until(lambda: self.client_port)
+        """Returns the connection of the paused call."""
+        return await wait_until(lambda: self.connection)
 
     def release(self):
         self._finish(continues=True)
@@ -25,8 +26,8 @@ class Hold:
         """The provider does nothing more with the paused call."""
         self._finish(continues=False)
 
-    async def pause_call(self, client_port):
-        self.client_port = client_port
+    async def pause_call(self, connection):
+        self.connection = connection
         return await asyncio.shield(self._continues)
 
     def _finish(self, continues):
@@ -48,10 +49,10 @@ class Holds:
         while self._holds:
             self._holds.pop().drop()
 
-    async def pass_step(self, step, call_text, client_port):
+    async def pass_step(self, step, call_text, connection):
         """Returns whether the call continues."""
         for hold in self._holds:
             is_match = re.fullmatch(hold.step_pattern, step) and hold.match_text in call_text
-            if is_match and hold.client_port is None:
-                return await hold.pause_call(client_port)
+            if is_match and hold.connection is None:
+                return await hold.pause_call(connection)
         return True

@@ -22,6 +22,7 @@ from app.services.memories.extraction import enqueue_idle_conversations
 from app.services.sending.recovery import enqueue_due_drafts
 from app.services.triage.jobs import enqueue_overdue_triage
 from fault_tests.support.polling import wait_until
+from fault_tests.support.processes import ConnectionPorts
 
 DEADLINE_COLUMNS_BY_RECOVERY_JOB = {
     enqueue_due_drafts: [Draft.due_at],
@@ -30,8 +31,9 @@ DEADLINE_COLUMNS_BY_RECOVERY_JOB = {
     enqueue_idle_conversations: [Conversation.extraction_due_at],
     fail_interrupted_replies: [Message.lease_expires_at],
 }
-BLOCKED_CLIENT_PORT_QUERY = text(
-    "SELECT client_port FROM pg_stat_activity WHERE :process_id = ANY(pg_blocking_pids(pid))"
+BLOCKED_CONNECTION_QUERY = text(
+    "SELECT client_port, inet_server_port() FROM pg_stat_activity "
+    "WHERE :process_id = ANY(pg_blocking_pids(pid))"
 )
 
 
@@ -56,13 +58,18 @@ async def fast_forward(context, recovery_job, *members):
 
 @asynccontextmanager
 async def block_writes(context, member):
-    """Pauses the member's next write. Yields a function that waits for it and returns its client port."""
+    """Pauses the member's next write. Yields a function that waits for it and returns its connection."""
     async with context.database.write() as transaction, context.database.read() as observer:
         await transaction.session.exec(
             select(ChangeCounter).filter_by(user_id=member.user_id).with_for_update()
         )
         parameters = {"process_id": await transaction.session.scalar(text("SELECT pg_backend_pid()"))}
-        yield lambda: wait_until(lambda: observer.scalar(BLOCKED_CLIENT_PORT_QUERY, parameters))
+
+        async def find_blocked_connection():
+            ports = (await observer.exec(BLOCKED_CONNECTION_QUERY, params=parameters)).first()
+            return ConnectionPorts(*ports) if ports else None
+
+        yield lambda: wait_until(find_blocked_connection)
 
 
 async def kill_worker_at_next_write(context, deployment, member, hold):
@@ -70,8 +77,8 @@ async def kill_worker_at_next_write(context, deployment, member, hold):
     await hold.wait_until_reached()
     async with block_writes(context, member) as wait_for_blocked_write:
         hold.release()
-        deployment.find_worker(await wait_for_blocked_write()).kill()
+        deployment.kill_worker(await wait_for_blocked_write())
 
 
 async def kill_worker_at_hold(deployment, hold):
-    deployment.find_worker(await hold.wait_until_reached()).kill()
+    deployment.kill_worker(await hold.wait_until_reached())

@@ -6,11 +6,19 @@ import socket
 import subprocess
 from contextlib import suppress
 from pathlib import Path
+from typing import NamedTuple
 
 import psutil
 
 from dev.serving import LOOPBACK_ADDRESS, create_listener, get_listener_port
 from fault_tests.support.polling import wait_until
+
+
+class ConnectionPorts(NamedTuple):
+    """Identifies a loopback connection. A client port alone can be in use towards several servers."""
+
+    client_port: int
+    server_port: int
 
 
 def find_free_port():
@@ -94,13 +102,13 @@ class ServerProcess:
         await wait_until(lambda: not self.is_running)
         return self._process.returncode
 
-    def list_local_ports(self):
-        """Includes the ports of its children's outgoing connections."""
+    def list_connections(self):
+        """Includes the connections of its children."""
         if not self.is_running:
             return []
         parent = psutil.Process(self._process.pid)
-        ports = []
+        connections = []
         for process in (parent, *parent.children()):
             with suppress(psutil.NoSuchProcess):
-                ports += [connection.laddr.port for connection in process.net_connections("tcp")]
-        return ports
+                connections += process.net_connections("tcp")
+        return [ConnectionPorts(item.laddr.port, item.raddr.port) for item in connections if item.raddr]

@@ -14,6 +14,7 @@ from dev.fakes.smtp import ACCEPTED, SmtpHandler, serve_smtp
 from dev.fakes.tls import create_server_tls_context
 from dev.serving import LOOPBACK_ADDRESS, create_listener, get_listener_port, serve_http
 from fault_tests.support.holds import Holds
+from fault_tests.support.processes import ConnectionPorts
 
 BEFORE_MODEL_CALL = "before POST /model/v1/chat/completions"
 AFTER_MODEL_CALL = "after POST /model/v1/chat/completions"
@@ -50,10 +51,11 @@ class HoldingMiddleware:
         body = await request.body()
         unread_messages = [{"type": "http.request", "body": body}]
         call_text = self._find_account_email(request) or body.decode(errors="replace")
+        connection = ConnectionPorts(request.client.port, request.url.port)
 
         async def pass_step(phase):
             step = f"{phase} {request.method} {request.url.path}"
-            return await self._holds.pass_step(step, call_text, request.client.port)
+            return await self._holds.pass_step(step, call_text, connection)
 
         async def replay_body():
             return unread_messages.pop() if unread_messages else await request.receive()
@@ -84,20 +86,21 @@ class HoldingSmtpHandler(SmtpHandler):
             envelope.rcpt_tos.append(address)
             return ACCEPTED
 
-        return await self._run_command("RCPT", session, envelope, accept_recipient)
+        return await self._run_command("RCPT", server, envelope, accept_recipient)
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         handle_data = super().handle_DATA
         return await self._run_command(
-            "DATA", session, envelope, lambda: handle_data(server, session, envelope)
+            "DATA", server, envelope, lambda: handle_data(server, session, envelope)
         )
 
-    async def _run_command(self, name, session, envelope, execute):
-        _, client_port = session.peer
-        if not await self._holds.pass_step(f"before {name}", envelope.mail_from, client_port):
+    async def _run_command(self, name, server, envelope, execute):
+        _, server_port = server.transport.get_extra_info("sockname")
+        connection = ConnectionPorts(server.session.peer[1], server_port)
+        if not await self._holds.pass_step(f"before {name}", envelope.mail_from, connection):
             return CONNECTION_DROPPED
         reply = await execute()
-        if not await self._holds.pass_step(f"after {name}", envelope.mail_from, client_port):
+        if not await self._holds.pass_step(f"after {name}", envelope.mail_from, connection):
             return CONNECTION_DROPPED
         return reply
 
