@@ -73,6 +73,7 @@ scene('notes: list', async ({ page, member, network, openApp, capture }) => {
   await longPress(getNoteCard(page, 'Stand-up, 11 January'));
   await capture('notes-menu');
   await pressButton(page, 'Delete');
+  await expect(page.getByText('Note deleted')).toBeVisible();
   await capture('notes-undo');
 
   await page.getByRole('searchbox').fill('quarterly');

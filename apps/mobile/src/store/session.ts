@@ -82,11 +82,13 @@ function activateSession(session: Session, isFirstSignIn: boolean): AppThunk {
 
 /** Keeps the user's data and outbox, unless they asked to sign out or were removed. */
 function endSession(reason: SignOutReason): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, extra) => {
+  return async (dispatch, getState, extra) => {
     const { platform, session } = extra;
-    if (!session) return;
-    extra.session = null;
+    if (!session || getState().authentication.status !== 'signedIn') return;
     dispatch(signedOut(reason));
+    // An open editor saves its text on that action, and the save needs the session.
+    await Promise.all(dispatch(localApi.util.getRunningMutationsThunk()));
+    extra.session = null;
     dispatch(localApi.util.resetApiState());
     dispatch(serverApi.util.resetApiState());
 

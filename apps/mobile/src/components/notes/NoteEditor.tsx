@@ -1,6 +1,6 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner, Chip, Dialog, Header, IconButton, Screen } from '@/components/common';
 import { FormatToolbar } from '@/components/editor/FormatToolbar';
@@ -18,7 +18,7 @@ import { MAX_NOTE_TITLE_LENGTH } from '@/utils/notes';
 import { SYNC_STATE_LABELS } from './noteLabels';
 import { NoteTitleField } from './NoteTitleField';
 
-const MIN_BODY_HEIGHT = 320;
+const MIN_BODY_HEIGHT = 200;
 
 interface NoteEditorProps {
   openedNote: OpenedNote;
@@ -45,6 +45,10 @@ export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
     if (isDeleted.current) navigation.dispatch(action);
     else setBlockedAction(action);
   });
+
+  function focusBody() {
+    bodyRef.current?.focus();
+  }
 
   function deleteNote() {
     isDeleted.current = true;
@@ -90,7 +94,7 @@ export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
           isTooLong={editor.isTitleTooLong}
           autoFocus={isNew}
           onChangeText={editor.changeTitle}
-          onSubmit={() => bodyRef.current?.focus()}
+          onSubmit={focusBody}
         />
         {conversation && (
           <View style={styles.link}>
@@ -115,6 +119,7 @@ export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
             onBlur={onEditorBlur}
           />
         </View>
+        <Pressable accessible={false} tabIndex={-1} onPress={focusBody} style={styles.blankArea} />
       </ScrollView>
       <Dialog
         isVisible={blockedAction !== null}
@@ -130,6 +135,12 @@ export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  blankArea: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   link: { flexDirection: 'row', marginBottom: spacing.xs },
 });

@@ -30,11 +30,13 @@ export function NoteTitleField({
         aria-label="Title"
         placeholder="Title"
         enterKeyHint="next"
+        multiline
         submitBehavior="submit"
         autoFocus={autoFocus}
         value={value}
         onChangeText={onChangeText}
         onSubmitEditing={onSubmit}
+        scrollEnabled={false}
         style={styles.input}
       />
       {countCharacters(value) > COUNTER_THRESHOLD && (
@@ -50,7 +52,7 @@ export function NoteTitleField({
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: MIN_TARGET_SIZE },
+  input: { minHeight: MIN_TARGET_SIZE, paddingTop: 7, paddingBottom: 7 },
   limit: { flexDirection: 'row', gap: spacing.md },
   error: { flex: 1 },
 });

@@ -1,10 +1,11 @@
 import { emitAppState } from '@test/appState';
-import { createDeferredResponse } from '@test/fakeServer';
+import { buildErrorResponse, createDeferredResponse } from '@test/fakeServer';
 import { buildNote } from '@test/records';
 import { renderWithProviders } from '@test/renderWithProviders';
-import { startTestApp, type TestApp } from '@test/testApp';
+import { signInTestUser, startTestApp, type TestApp } from '@test/testApp';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { getNote } from '@/database/notes';
 import { Stack } from '@/navigation/navigators';
 
 import { NoteEditorScreen } from './NoteEditorScreen';
@@ -99,6 +100,21 @@ it('retains the whole text in one note when requests time out and the app is bac
   await advanceTime(1_000);
 
   expect([...serverNotes.values()]).toEqual(['Call facilities']);
+});
+
+it('keeps unsaved text for the next sign-in when the token expires', async () => {
+  const app = await openEditor('note-1');
+  typeBody('Still typing');
+  app.server.respondTo(/./, buildErrorResponse(401, 'invalid_token'));
+  await act(() => Promise.allSettled([app.getSession().sync.pull()]));
+  await advanceTime(0);
+  screen.unmount();
+  app.server.respondTo(/./, createDeferredResponse().respond);
+
+  await signInTestUser(app);
+
+  const note = await getNote(app.getSession().database.reader, 'note-1');
+  expect(note?.bodyHtml).toBe('Still typing');
 });
 
 it('keeps a title over the limit in the field, with a counter', async () => {

@@ -42,6 +42,9 @@ function waitForTitles(expectedTitles: string[]) {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 it.each(['TOMAS', ' sure  rollout ', '%'])(
   'finds a note by the search text "%s"',
   async (searchText) => {

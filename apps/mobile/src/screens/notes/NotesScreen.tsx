@@ -8,16 +8,15 @@ import {
   Header,
   IconButton,
   ListSkeleton,
-  OfflineState,
   Screen,
   SearchField,
 } from '@/components/common';
 import { ConversationFilter } from '@/components/notes/ConversationFilter';
 import { NoteCard } from '@/components/notes/NoteCard';
+import { CacheFallback } from '@/components/mail/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useDeleteNote } from '@/hooks/notes/useDeleteNote';
 import { useNotesList } from '@/hooks/notes/useNotesList';
-import { useCacheStatus } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/navigators';
 import type { NoteSummary } from '@/types/notes';
 import { formatNoteTitle } from '@/utils/notes';
@@ -39,7 +38,18 @@ export function NotesScreen() {
   function renderContent() {
     if (list.hasFailed) return <ErrorState onRetry={list.reload} />;
     if (!list.notes || list.noteCount === undefined) return <ListSkeleton variant="card" />;
-    if (list.noteCount === 0) return <NoNotes onCreate={createNote} />;
+    if (list.noteCount === 0) {
+      return (
+        <CacheFallback skeleton="card">
+          <EmptyState
+            illustration="notes"
+            title="No notes yet"
+            message="Write one here, or save a reply from your assistant."
+            action={{ label: 'Write a note', onPress: createNote }}
+          />
+        </CacheFallback>
+      );
+    }
 
     return (
       <>
@@ -110,30 +120,6 @@ export function NotesScreen() {
       )}
     </Screen>
   );
-}
-
-function NoNotes({ onCreate }: { onCreate: () => void }) {
-  const { cacheStatus, retry } = useCacheStatus();
-
-  switch (cacheStatus) {
-    case 'loading':
-      return <ListSkeleton variant="card" />;
-    case 'failed':
-      return <ErrorState onRetry={retry} />;
-    case 'offline':
-      return (
-        <OfflineState message="Your notes will load when you reconnect. You can write a new one now." />
-      );
-    case 'loaded':
-      return (
-        <EmptyState
-          illustration="notes"
-          title="No notes yet"
-          message="Write one here, or save a reply from your assistant."
-          action={{ label: 'Write a note', onPress: onCreate }}
-        />
-      );
-  }
 }
 
 const styles = StyleSheet.create({
