@@ -201,3 +201,11 @@ async def test_message_fails_when_the_mailbox_is_disconnected(sender, client):
     draft = await sender.send()
 
     assert draft["failure"] == "mail_not_connected"
+
+
+async def test_message_is_delivered_after_its_access_token_was_rejected(sender, mailbox):
+    mailbox.arm_fault("access_token_rejected")
+
+    await sender.send()
+
+    assert len(mailbox.deliveries) == 1

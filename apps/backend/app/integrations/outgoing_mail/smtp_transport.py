@@ -1,12 +1,13 @@
 """Sends through Exchange Online's SMTP AUTH endpoint, authenticated with XOAUTH2."""
 
-from collections.abc import AsyncIterator, Awaitable, Callable
+from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from functools import partial
 
 import aiosmtplib
 
+from app.integrations.graph.client import AccessTokenProvider
 from app.integrations.outgoing_mail.message import OutgoingMessage, build_mime
 from app.integrations.outgoing_mail.transport import (
     PreparedSend,
@@ -20,13 +21,14 @@ COMMAND_TIMEOUT_SECONDS = 60
 FIRST_PERMANENT_REPLY_CODE = 500
 MESSAGE_TOO_LARGE_REPLY_CODE = 552
 MAILBOX_FULL_STATUS = "5.2.2 "
+TOKEN_REJECTED_STATUS = "5.7.3 "
 
 
 @dataclass(frozen=True)
 class SmtpTransport:
     host: str
     port: int
-    get_access_token: Callable[[], Awaitable[str]]
+    get_access_token: AccessTokenProvider
 
     @asynccontextmanager
     async def prepare_send(self, message: OutgoingMessage) -> AsyncIterator[PreparedSend]:
@@ -35,12 +37,10 @@ class SmtpTransport:
             hostname=self.host,
             port=self.port,
             start_tls=True,
-            username=message.sender_address,
-            oauth_token_generator=self.get_access_token,
             timeout=COMMAND_TIMEOUT_SECONDS,
         )
         try:
-            await _send_envelope(client, message)
+            await _send_envelope(client, message, self.get_access_token)
             yield PreparedSend(message.internet_message_id, None, partial(_send_content, client, content))
             with suppress(aiosmtplib.SMTPException, OSError):
                 await client.quit()
@@ -48,10 +48,13 @@ class SmtpTransport:
             client.close()
 
 
-async def _send_envelope(client: aiosmtplib.SMTP, message: OutgoingMessage) -> None:
+async def _send_envelope(
+    client: aiosmtplib.SMTP, message: OutgoingMessage, get_access_token: AccessTokenProvider
+) -> None:
     """One refused recipient fails the whole send, so that a message never reaches only some of them."""
     try:
         await client.connect()
+        await _authenticate(client, message.sender_address, get_access_token)
         await client.mail(message.sender_address)
         for address in (*message.to, *message.cc, *message.bcc):
             await client.rcpt(address)
@@ -59,6 +62,17 @@ async def _send_envelope(client: aiosmtplib.SMTP, message: OutgoingMessage) -> N
         raise _convert_refusal(error) from error
     except (aiosmtplib.SMTPException, OSError) as error:
         raise SendDeferredError from error
+
+
+async def _authenticate(client: aiosmtplib.SMTP, address: str, get_access_token: AccessTokenProvider) -> None:
+    # STARTTLS resets the session, so it needs a new greeting.
+    await client.ehlo()
+    try:
+        await client.auth_xoauth2(address, await get_access_token(force_refresh=False))
+    except aiosmtplib.SMTPAuthenticationError as error:
+        if not error.message.startswith(TOKEN_REJECTED_STATUS):
+            raise
+        await client.auth_xoauth2(address, await get_access_token(force_refresh=True))
 
 
 async def _send_content(client: aiosmtplib.SMTP, content: bytes) -> None:
