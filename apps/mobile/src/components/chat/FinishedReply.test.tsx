@@ -18,6 +18,8 @@ const NOTE_CITATION: Citation = {
   number: 2,
   type: 'note',
   id: 'note-1',
+  threadId: null,
+  senderName: null,
   title: 'Plan',
   at: '2026-01-12T09:00:00Z',
 };

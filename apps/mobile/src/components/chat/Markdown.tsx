@@ -16,7 +16,7 @@ import {
 import { CitationsContext, MarkdownInline, MONOSPACE_FONT } from './MarkdownInline';
 
 const NO_CITATIONS: Citation[] = [];
-const TABLE_COLUMN_WIDTH = 132;
+const TABLE_COLUMN_WIDTH = 104;
 
 interface MarkdownProps {
   text: string;

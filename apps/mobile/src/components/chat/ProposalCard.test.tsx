@@ -7,7 +7,7 @@ import { getEmail } from '@/database/emails';
 import { listOutboxWrites } from '@/database/outbox';
 import type { Proposal } from '@/types/chat';
 
-const CARD = { id: 'proposal-1', title: 'Budget', preview: 'Budget sign-off' };
+const CARD = { id: 'proposal-1', title: 'Budget', preview: 'Budget sign-off', acceptedAt: null };
 const MARK_DONE: Proposal = { ...CARD, type: 'mark_done', emailIds: ['email-1'] };
 const SAVE_NOTE: Proposal = { ...CARD, type: 'note', noteTitle: 'Plan', bodyHtml: '<p>One</p>' };
 

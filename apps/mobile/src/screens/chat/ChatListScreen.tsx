@@ -41,7 +41,7 @@ export function ChatListScreen() {
       );
     }
     return (
-      <CacheFallback>
+      <CacheFallback skeleton="text">
         <EmptyState
           illustration="chat"
           title="Start your first conversation"

@@ -117,7 +117,7 @@ it('repeats the same message and attempt after a lost response', async () => {
 
   await sendMessage('Hello');
 
-  await screen.findByText('Noted.', {}, { timeout: 20_000 });
+  await screen.findByText('Noted.');
   const [firstBody, secondBody] = listSentBodies(app);
   expect(secondBody).toEqual(firstBody);
 });

@@ -60,7 +60,7 @@ export function MemoriesScreen() {
       );
     }
     return (
-      <CacheFallback>
+      <CacheFallback skeleton="card">
         <EmptyState
           illustration="memories"
           title="No memories yet"

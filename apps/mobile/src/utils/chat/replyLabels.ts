@@ -9,7 +9,7 @@ const ONGOING_ACTIVITY_LABELS: Record<ReplyActivity, string> = {
 };
 
 const FAILURE_MESSAGES: Record<string, string> = {
-  model_unavailable: 'Your assistant isn’t available right now.',
+  model_unavailable: 'Your assistant is unavailable.',
   model_timeout: 'Your assistant took too long to answer.',
   model_rate_limited: 'Your assistant is busy. Try again in a moment.',
   model_content_filtered: 'A content filter blocked this reply. Rewording may help.',
