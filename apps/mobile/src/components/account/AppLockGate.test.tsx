@@ -50,6 +50,14 @@ it('hides the app at launch until the user authenticates', async () => {
   expect(screen.queryByText(PRIVATE_TEXT)).toBeNull();
 });
 
+it('offers no action but Unlock', async () => {
+  await renderGate({ isAccepted: false });
+
+  await screen.findByText(LOCK_TITLE);
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Unlock');
+});
+
 it('prompts again on Unlock', async () => {
   const authenticate = await renderGate({ isAccepted: false });
   const unlockButton = await screen.findByRole('button', { name: 'Unlock' });

@@ -5,14 +5,13 @@ import { Button, Logo, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
 
-import { SignOutButton } from './SignOutButton';
-
 interface LockCoverProps {
   /** When false, the cover only hides the app, as in the app switcher. */
   isLocked: boolean;
   onUnlock: () => void;
 }
 
+/** Offers no Sign out: it erases the lock, and the browser's Microsoft session signs in again. */
 export function LockCover({ isLocked, onUnlock }: LockCoverProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -32,15 +31,14 @@ export function LockCover({ isLocked, onUnlock }: LockCoverProps) {
               Clearday is locked
             </Text>
             <Text variant="body" color="mutedText" style={styles.centered}>
-              Use your face or fingerprint.
+              Use your face, fingerprint or passcode.
             </Text>
           </View>
         )}
       </View>
       {isLocked && (
-        <View style={[styles.buttons, { paddingBottom: insets.bottom }]}>
+        <View style={{ paddingBottom: insets.bottom }}>
           <Button label="Unlock" icon="finger-print" size="large" onPress={onUnlock} />
-          <SignOutButton variant="text" />
         </View>
       )}
     </View>
@@ -51,5 +49,4 @@ const styles = StyleSheet.create({
   cover: { position: 'absolute', inset: 0, padding: spacing.xxl },
   mark: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xxl },
   centered: { textAlign: 'center' },
-  buttons: { gap: spacing.sm },
 });

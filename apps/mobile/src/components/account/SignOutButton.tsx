@@ -5,18 +5,14 @@ import { useSignOut } from '@/hooks/useAccount';
 import { useUnsentCount } from '@/hooks/useOutbox';
 import { formatCount } from '@/utils/text';
 
-interface SignOutButtonProps {
-  variant: 'danger' | 'text';
-}
-
-export function SignOutButton({ variant }: SignOutButtonProps) {
+export function SignOutButton() {
   const signOut = useSignOut();
   const unsentCount = useUnsentCount();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
     <>
-      <Button label="Sign out" variant={variant} onPress={() => setIsConfirming(true)} />
+      <Button label="Sign out" variant="danger" onPress={() => setIsConfirming(true)} />
       <Dialog
         isVisible={isConfirming}
         isDestructive

@@ -41,7 +41,7 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('Feedback')}
         />
       </ListGroup>
-      <SignOutButton variant="danger" />
+      <SignOutButton />
     </Screen>
   );
 }
