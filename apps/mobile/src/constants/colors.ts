@@ -14,6 +14,7 @@ const sharedColors = {
   chartHighlight: '#00C9AB',
   streak: '#F59E0B',
   trophy: '#10B981',
+  textSelection: 'rgba(0, 122, 223, 0.3)',
   backdrop: 'rgba(0, 0, 0, 0.55)',
 };
 

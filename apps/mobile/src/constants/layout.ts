@@ -15,6 +15,4 @@ export const shadows = {
 } as const;
 
 export const MIN_TARGET_SIZE = 44;
-/** Below this window height, screens use smaller type and illustrations. */
-export const SHORT_WINDOW_HEIGHT = 700;
 export const ANIMATION_DURATION_MS = 200;

@@ -8,6 +8,9 @@ export const fontFamilies = {
 
 export type FontWeight = keyof typeof fontFamilies;
 
+/** Phones do not slant a custom font for `fontStyle`. */
+export const ITALIC_FONT_FAMILY = 'Poppins_400Regular_Italic';
+
 export const textStyles = {
   hero: { fontSize: 30, lineHeight: 38, fontFamily: fontFamilies.bold },
   title: { fontSize: 24, lineHeight: 32, fontFamily: fontFamilies.semibold },

@@ -1,7 +1,7 @@
 import { useLayoutEffect } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import { ReduceMotion, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { ANIMATION_DURATION_MS } from '@/constants/layout';
@@ -17,6 +17,12 @@ export interface SwipeTrigger {
   /** Collapses the row before `onTrigger`, which is expected to remove it from the list. */
   removesRow?: boolean;
   onTrigger: () => void;
+}
+
+/** Reduced motion would also skip the delay, and show the row again before its removal. */
+function createRestoreAnimation(): number {
+  const animation = withTiming(0, { ...TIMING, reduceMotion: ReduceMotion.System });
+  return withDelay(RESTORE_DELAY_MS, animation, ReduceMotion.Never);
 }
 
 /** The gesture and animation state of a SwipeableRow. Reanimated honours reduced motion. */
@@ -36,8 +42,8 @@ export function useRowSwipe(itemId: string, leftAction?: SwipeTrigger, rightActi
   function collapseRow(direction: number, action: SwipeTrigger) {
     function finishCollapse() {
       // A row that is still listed, after a failed write or an undo, must become visible again.
-      offset.set(withDelay(RESTORE_DELAY_MS, withTiming(0, TIMING)));
-      collapsedHeight.set(withDelay(RESTORE_DELAY_MS, withTiming(0, TIMING)));
+      offset.set(createRestoreAnimation());
+      collapsedHeight.set(createRestoreAnimation());
       action.onTrigger();
     }
 

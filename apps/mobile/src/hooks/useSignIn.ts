@@ -3,6 +3,7 @@ import { useSignInMutation } from '@/store/signInApi';
 import { getAccountErrorMessage } from '@/utils/accountErrors';
 
 import { useAppSelector } from './useAppStore';
+import { useIsOnline } from './useSyncStatus';
 
 const signOutNotices: Record<SignOutReason, string | undefined> = {
   requested: undefined,
@@ -14,11 +15,20 @@ const signOutNotices: Record<SignOutReason, string | undefined> = {
 export function useSignIn() {
   const [signIn, { error, isLoading, isUninitialized }] = useSignInMutation();
   const signOutReason = useAppSelector((state) => state.authentication.signOutReason);
+  const isOnline = useIsOnline();
+  const isServerUnreachable = error?.code === 'network_error';
+  const failureMessage = error && getAccountErrorMessage(error);
+
+  function getOfflineMessage(): string | undefined {
+    if (!isOnline) return 'You’re offline. Signing in needs a connection.';
+    return isServerUnreachable ? failureMessage : undefined;
+  }
 
   return {
     signIn: () => void signIn(),
     isSigningIn: isLoading,
-    errorMessage: error && getAccountErrorMessage(error),
+    offlineMessage: getOfflineMessage(),
+    errorMessage: isServerUnreachable ? undefined : failureMessage,
     notice: isUninitialized && signOutReason ? signOutNotices[signOutReason] : undefined,
   };
 }

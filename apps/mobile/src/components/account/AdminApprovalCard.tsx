@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, IconTile, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useToast } from '@/hooks/useToast';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { usePlatform } from '@/platform/PlatformContext';
 
 interface AdminApprovalCardProps {
@@ -14,6 +15,10 @@ interface AdminApprovalCardProps {
 export function AdminApprovalCard({ adminConsentUrl, isApprovalRequired }: AdminApprovalCardProps) {
   const { clipboard } = usePlatform();
   const { showToast } = useToast();
+  const title = isApprovalRequired
+    ? 'Your administrator must approve'
+    : 'Asked for admin approval?';
+  useVoiceOverAnnouncement(title);
 
   function copyLink() {
     clipboard.copyText(adminConsentUrl);
@@ -25,7 +30,7 @@ export function AdminApprovalCard({ adminConsentUrl, isApprovalRequired }: Admin
       <View style={styles.header}>
         <IconTile icon="shield-checkmark-outline" tone="warning" />
         <Text role="alert" weight="semibold" style={styles.title}>
-          {isApprovalRequired ? 'Your administrator must approve' : 'Asked for admin approval?'}
+          {title}
         </Text>
       </View>
       <Text color="mutedText">

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import type { Analytics } from '@/types/account';
 
 import { MessagesCard } from './MessagesCard';
@@ -21,6 +22,7 @@ function getDayUnit(dayCount: number): string {
 export function AnalyticsSummary({ analytics, showsStreaks }: AnalyticsSummaryProps) {
   const [isFormulaVisible, setIsFormulaVisible] = useState(false);
   const { currentStreak, bestStreak } = analytics;
+  const tilePairStyle = useIsTextEnlarged() ? styles.column : styles.row;
 
   return (
     <View style={styles.column}>
@@ -29,7 +31,7 @@ export function AnalyticsSummary({ analytics, showsStreaks }: AnalyticsSummaryPr
         minutesAllTime={analytics.minutesSavedAllTime}
         onShowFormula={() => setIsFormulaVisible(true)}
       />
-      <View style={styles.row}>
+      <View style={tilePairStyle}>
         <StatTile
           label="Conversations"
           value={analytics.conversationCount}
@@ -38,7 +40,7 @@ export function AnalyticsSummary({ analytics, showsStreaks }: AnalyticsSummaryPr
         <StatTile label="Messages" value={analytics.messageCount} icon="paper-plane-outline" />
       </View>
       {showsStreaks && (
-        <View style={styles.row}>
+        <View style={tilePairStyle}>
           <StatTile
             label="Current streak"
             value={currentStreak}

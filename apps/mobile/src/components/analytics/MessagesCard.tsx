@@ -43,6 +43,6 @@ export function MessagesCard({ days }: MessagesCardProps) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1 },
 });

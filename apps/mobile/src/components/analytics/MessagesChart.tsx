@@ -63,7 +63,8 @@ export function MessagesChart({ days }: MessagesChartProps) {
   return (
     <View
       accessible
-      role="slider"
+      // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+      accessibilityRole="adjustable"
       aria-label="Messages per day"
       aria-valuemin={0}
       aria-valuemax={days.length - 1}

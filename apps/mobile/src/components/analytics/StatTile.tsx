@@ -40,7 +40,7 @@ export function StatTile({ label, value, unit, icon, iconColor = 'primaryText' }
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { width: '100%', flexShrink: 1 },
   content: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: spacing.md },
   header: { flexDirection: 'row', justifyContent: 'space-between' },
   label: { flexShrink: 1 },

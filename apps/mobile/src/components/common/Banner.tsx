@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { type Tone, tones } from '@/constants/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import type { ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,6 +29,8 @@ export function Banner({
 }: BannerProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
+  // A strip repeats on every screen, whereas an inset error is the result of an action.
+  useVoiceOverAnnouncement(isInset && tone === 'error' ? message : undefined);
 
   return (
     <View

@@ -1,6 +1,7 @@
 import { type ReactNode, use } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, shadows, spacing } from '@/constants/layout';
 import { IsAppCoveredContext } from '@/hooks/useAppLock';
@@ -34,6 +35,7 @@ export function Dialog({
   children,
 }: DialogProps) {
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
   const isAppCovered = use(IsAppCoveredContext);
   if (!isVisible || isAppCovered) return null;
 
@@ -50,8 +52,15 @@ export function Dialog({
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.viewport}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.viewport,
+            { paddingVertical: Math.max(insets.top, insets.bottom, spacing.xxl) },
+          ]}
+        >
           <View
+            onAccessibilityEscape={onCancel}
             style={[styles.dialog, { backgroundColor: colors.card, borderColor: colors.border }]}
           >
             <Text role="heading" variant="subject">
@@ -83,7 +92,12 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  viewport: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xxl },
+  viewport: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xxl,
+  },
   dialog: {
     width: '100%',
     maxWidth: 400,

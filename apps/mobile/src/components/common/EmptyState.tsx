@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { Button, type ButtonAction } from './Button';
 import { Illustration } from './Illustration';
 import type { IllustrationName } from './illustrationPaths';
@@ -16,7 +17,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsWindowShort();
 
   return (
     <View style={[styles.container, !isShortWindow && styles.raised]}>

@@ -5,9 +5,10 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, use, useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardController, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '@/constants/layout';
@@ -37,11 +38,15 @@ function PresentedSheet({ onClose, title, subtitle, children }: Omit<SheetProps,
   const { height: windowHeight } = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const registerSheet = use(RegisterSheetContext);
+  const navigation = use(NavigationContext);
   useBackHandler(true, onClose);
   useEffect(() => registerSheet?.(), [registerSheet]);
+  // A deep link can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
-    Keyboard.dismiss();
+    // Unlike `Keyboard.dismiss`, this also closes the keyboard of the editor's web view.
+    void KeyboardController.dismiss();
     modalRef.current?.present();
   }, []);
 
@@ -68,6 +73,7 @@ function PresentedSheet({ onClose, title, subtitle, children }: Omit<SheetProps,
         <View
           role="dialog"
           aria-label={title}
+          onAccessibilityEscape={onClose}
           style={[
             styles.content,
             { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },

@@ -2,6 +2,7 @@ import type { Ref } from 'react';
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
+  Platform,
   StyleSheet,
 } from 'react-native';
 
@@ -23,7 +24,10 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.mutedText}
-      selectionColor={colors.primary}
+      cursorColor={colors.primary}
+      selectionHandleColor={colors.primary}
+      // Android draws the selection opaque, whereas iOS also uses this colour for the caret.
+      selectionColor={Platform.OS === 'android' ? colors.textSelection : colors.primary}
       style={[styles.input, { color: colors.text, fontFamily, fontSize }, style]}
       {...props}
     />

@@ -30,7 +30,7 @@ export { Skeleton, SkeletonGroup } from './Skeleton';
 export { type SwipeAction, SwipeableRow } from './SwipeableRow';
 export { Switch } from './Switch';
 export { Text } from './Text';
-export { TextInput } from './TextInput';
+export { TextInput, type TextInputProps } from './TextInput';
 export { ThemeProvider } from './ThemeProvider';
 export { ToastHost } from './ToastHost';
 export { Touchable } from './Touchable';

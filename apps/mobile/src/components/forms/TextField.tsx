@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Text, TextInput, type TextInputProps } from '@/components/common';
 import { radii, spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
-import { Text } from '@/components/common';
-import { TextInput, type TextInputProps } from '@/components/common/TextInput';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
+
 import { CharacterCounter } from './CharacterCounter';
 
 interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -21,6 +22,7 @@ export function TextField({ label, error, hint, maxLength, style, ...inputProps 
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
   const footnote = error ?? hint;
+  useVoiceOverAnnouncement(error);
 
   return (
     <View style={styles.field}>

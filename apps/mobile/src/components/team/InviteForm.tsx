@@ -31,6 +31,7 @@ export function InviteForm({ onInvited }: InviteFormProps) {
         placeholder="name@company.com"
         inputMode="email"
         autoCapitalize="none"
+        autoComplete="off"
         autoCorrect={false}
         value={email.value}
         error={fieldState.error?.message}

@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AdminApprovalCard } from '@/components/account/AdminApprovalCard';
 import { DisconnectMailButton } from '@/components/account/DisconnectMailButton';
@@ -12,8 +12,9 @@ import {
   SectionLabel,
   Text,
 } from '@/components/common';
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useMailConnectionStatus } from '@/hooks/useAccount';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { useMailConnect } from '@/hooks/useMailConnect';
 import type { RootScreenProps } from '@/navigation/types';
 
@@ -39,7 +40,7 @@ const introductions = {
 export function MailConnectScreen({ navigation }: RootScreenProps<'MailConnect'>) {
   const status = useMailConnectionStatus() ?? 'none';
   const { connect, isConnecting, errorMessage, incompleteConsent } = useMailConnect();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsWindowShort();
   const isFirstRun = !navigation.canGoBack();
   const hasFailed = Boolean(errorMessage ?? incompleteConsent);
   const connectLabel = status === 'none' ? 'Connect Microsoft 365' : 'Reconnect Microsoft 365';
@@ -61,7 +62,11 @@ export function MailConnectScreen({ navigation }: RootScreenProps<'MailConnect'>
         />
       )}
       {isFirstRun && (
-        <Button label="Skip for now" variant="text" onPress={() => navigation.replace('Tabs')} />
+        <Button
+          label={status === 'connected' ? 'Continue' : 'Skip for now'}
+          variant={status === 'connected' ? 'primary' : 'text'}
+          onPress={() => navigation.replace('Tabs')}
+        />
       )}
       {!isFirstRun && status !== 'none' && <DisconnectMailButton />}
     </View>

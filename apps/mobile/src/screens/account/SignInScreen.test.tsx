@@ -2,7 +2,7 @@ import { buildErrorResponse, NO_RESPONSE } from '@test/fakeServer';
 import { buildProfile } from '@test/records';
 import { renderWithProviders } from '@test/renderWithProviders';
 import { launchTestApp, startTestApp } from '@test/testApp';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { createCodeChallenge } from '@/utils/pkce';
 
@@ -62,13 +62,21 @@ it('tells an uninvited account that it needs an invitation', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('You need an invitation to join a workspace');
 });
 
-it('reports an unreachable server', async () => {
+it('shows the offline banner when the server is unreachable', async () => {
   const { server } = await renderSignIn();
   server.respondTo('POST /auth/start', NO_RESPONSE);
 
   await pressSignIn();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Clearday/);
+  expect(screen.getByRole('status')).toHaveTextContent(/Can’t reach Clearday/);
+});
+
+it('shows the offline banner while the device has no network', async () => {
+  const { platform } = await renderSignIn();
+
+  await act(async () => platform.setOnline(false));
+
+  expect(screen.getByRole('status')).toHaveTextContent(/You’re offline/);
 });
 
 it('explains a sign-out that an expired token caused', async () => {

@@ -1,23 +1,29 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProductPreview } from '@/components/account/ProductPreview';
 import { Banner, Button, Logo, Screen, Text } from '@/components/common';
-import { SHORT_WINDOW_HEIGHT, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { useIsWindowShort } from '@/hooks/useIsWindowShort';
 import { useSignIn } from '@/hooks/useSignIn';
 
 export function SignInScreen() {
-  const { signIn, isSigningIn, errorMessage, notice } = useSignIn();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { signIn, isSigningIn, offlineMessage, errorMessage, notice } = useSignIn();
+  const isShortWindow = useIsWindowShort();
   const message = errorMessage ?? notice;
 
   return (
-    <Screen isScrollable>
+    <Screen
+      isScrollable
+      header={offlineMessage && <Banner icon="cloud-offline-outline" message={offlineMessage} />}
+    >
       <View style={[styles.content, isShortWindow && styles.compactContent]}>
         <View style={styles.brand}>
           <Logo />
           <Text variant="title">Clearday</Text>
         </View>
-        {!(isShortWindow && message) && <ProductPreview rowCount={isShortWindow ? 2 : 3} />}
+        {!(isShortWindow && (message ?? offlineMessage)) && (
+          <ProductPreview rowCount={isShortWindow ? 2 : 3} />
+        )}
         <View style={styles.introduction}>
           <Text role="heading" variant={isShortWindow ? 'title' : 'hero'} weight="bold">
             Know what needs you today

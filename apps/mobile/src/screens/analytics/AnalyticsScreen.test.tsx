@@ -24,7 +24,7 @@ it('shows the formula for time saved after one tap', async () => {
 
 it('lets a screen reader step through the days of the chart', async () => {
   await renderAnalytics();
-  const chart = screen.getByRole('slider');
+  const chart = screen.getByRole('adjustable');
 
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
 

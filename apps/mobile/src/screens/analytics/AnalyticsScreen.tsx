@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AnalyticsReport } from '@/components/analytics/AnalyticsReport';
 import { AnalyticsSkeleton } from '@/components/analytics/AnalyticsSkeleton';
@@ -10,8 +11,10 @@ import {
   Screen,
   SegmentedControl,
 } from '@/components/common';
+import { spacing } from '@/constants/layout';
 import { useProfile } from '@/hooks/useAccount';
 import { useAnalytics } from '@/hooks/useAnalytics';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import type { AnalyticsScope } from '@/types/account';
 import { formatTimeAgo } from '@/utils/dates';
@@ -28,6 +31,17 @@ export function AnalyticsScreen() {
   const scope = isAdmin ? chosenScope : 'me';
   const { snapshot, hasFailed, retry } = useAnalytics(scope);
   const isOutdated = snapshot !== null && (hasFailed || !isOnline);
+  const isTextEnlarged = useIsTextEnlarged();
+
+  const scopeControl = isAdmin && (
+    <SegmentedControl
+      label="Scope"
+      size="small"
+      options={scopeOptions}
+      value={scope}
+      onChange={setChosenScope}
+    />
+  );
 
   function renderContent() {
     if (snapshot) return <AnalyticsReport analytics={snapshot.analytics} scope={scope} />;
@@ -43,18 +57,11 @@ export function AnalyticsScreen() {
           title="Analytics"
           subtitle={isOutdated ? `Updated ${formatTimeAgo(snapshot.fetchedAt)}` : undefined}
         >
-          {isAdmin && (
-            <SegmentedControl
-              label="Scope"
-              size="small"
-              options={scopeOptions}
-              value={scope}
-              onChange={setChosenScope}
-            />
-          )}
+          {!isTextEnlarged && scopeControl}
         </Header>
       }
     >
+      {isTextEnlarged && <View style={styles.scopeRow}>{scopeControl}</View>}
       {isOutdated && isOnline && (
         <Banner
           message="These figures couldn’t be updated."
@@ -65,3 +72,7 @@ export function AnalyticsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  scopeRow: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

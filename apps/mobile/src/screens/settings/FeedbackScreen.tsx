@@ -1,10 +1,9 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Banner, Button, Dialog, Header, Screen, SegmentedControl } from '@/components/common';
-import { TextField } from '@/components/forms';
+import { Banner, Button, Header, Screen, SegmentedControl } from '@/components/common';
+import { TextField, UnsavedChangesDialog } from '@/components/forms';
 import { spacing } from '@/constants/layout';
 import { MAX_FEEDBACK_LENGTH, useFeedbackForm } from '@/hooks/useFeedbackForm';
 import type { RootScreenProps } from '@/navigation/types';
@@ -17,17 +16,10 @@ const typeOptions = [
 
 export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
   const { control, submit, isSending, isSent, hasUnsentText, errorMessage } = useFeedbackForm();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsentText, ({ data }) => setBlockedAction(data.action));
 
   useEffect(() => {
     if (isSent) navigation.goBack();
   }, [isSent, navigation]);
-
-  function discardFeedback() {
-    setBlockedAction(undefined);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
 
   return (
     <Screen
@@ -74,15 +66,10 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
           )}
         />
       </View>
-      <Dialog
-        isVisible={blockedAction !== undefined}
-        isDestructive
+      <UnsavedChangesDialog
+        hasUnsavedChanges={hasUnsentText}
         title="Discard your feedback?"
         message="It hasn’t been sent."
-        confirmLabel="Discard"
-        cancelLabel="Keep writing"
-        onConfirm={discardFeedback}
-        onCancel={() => setBlockedAction(undefined)}
       />
     </Screen>
   );
