@@ -113,7 +113,7 @@ scene('mail empty states', async ({ page, member, openApp, capture }) => {
   await swipeRow(getThreadRow(page, BUDGET_REQUEST.subject), 'right');
   await expect(page.getByText('Inbox zero')).toBeVisible();
   await capture('inbox-zero');
-  await pressButton(page, 'Undo');
+  await expect(page.getByText('Marked done')).toBeHidden();
   for (const list of ['Waiting', 'Snoozed', 'Sent']) {
     await chooseMailboxAction(page, list);
     await expect(page.getByRole('heading', { name: /^No/ })).toBeVisible();
@@ -157,6 +157,7 @@ scene('mail with long content', async ({ page, member, openApp, capture }) => {
   ]);
   await openApp('/inbox');
   await expect(getThreadRow(page, subject)).toBeVisible();
+  await expect(page.getByText('Updated just now')).toBeVisible();
   await capture('inbox-long');
   await getThreadRow(page, subject).click();
   await expect(getMessageBody(page)).toContainText('review');

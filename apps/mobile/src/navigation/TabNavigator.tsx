@@ -1,5 +1,5 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/common';
@@ -15,6 +15,7 @@ import { Tab } from './navigators';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
+const NARROW_WINDOW_WIDTH = 360;
 
 const TAB_ICONS = {
   Chat: { selected: 'chatbubble-ellipses', unselected: 'chatbubble-ellipses-outline' },
@@ -27,6 +28,7 @@ const TAB_ICONS = {
 export function TabNavigator() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
 
   function getOptions(tabName: keyof TabParamList): BottomTabNavigationOptions {
     const { selected, unselected } = TAB_ICONS[tabName];
@@ -37,7 +39,7 @@ export function TabNavigator() {
       tabBarInactiveTintColor: colors.mutedText,
       tabBarAllowFontScaling: false,
       tabBarLabelPosition: 'below-icon',
-      tabBarLabelStyle: styles.label,
+      tabBarLabelStyle: [styles.label, isNarrow && styles.narrowLabel],
       tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
       tabBarIcon: ({ focused }) => (
         <Icon
@@ -61,5 +63,6 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  label: { ...textStyles.caption, fontFamily: fontFamilies.medium, marginHorizontal: -4 },
+  label: { ...textStyles.caption, fontFamily: fontFamilies.medium },
+  narrowLabel: { fontSize: 11 },
 });

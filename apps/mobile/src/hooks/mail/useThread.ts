@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useRef } from 'react';
 
+import { useProfile } from '@/hooks/useAccount';
 import { useGetNextThreadIdQuery, useListThreadEmailsQuery } from '@/store/mailApi';
 import type { Thread, TriageGroup } from '@/types/mail';
 import { createThread } from '@/utils/mail/threads';
@@ -11,7 +12,9 @@ import { useMailActions } from './useMailActions';
 /** `thread` is undefined while it loads, and null if the cache does not contain it. */
 export function useThread(threadId: string) {
   const { currentData: emails, isError, refetch } = useListThreadEmailsQuery(threadId);
-  const thread = useMemo(() => emails && createThread(emails), [emails]);
+  // Replies depend on the user's own address, so a thread is ready only with the profile.
+  const profile = useProfile();
+  const thread = useMemo(() => profile && emails && createThread(emails), [profile, emails]);
   return { thread, emails: emails ?? [], isError, retry: () => void refetch() };
 }
 
