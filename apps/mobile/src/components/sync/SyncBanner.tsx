@@ -10,7 +10,7 @@ import { RejectedWritesSheet, type RejectedWritesProps } from './RejectedWritesS
 
 function formatOfflineMessage(pendingCount: number): string {
   return pendingCount === 0
-    ? 'You’re offline. Showing what’s on this phone.'
+    ? 'You’re offline. Showing saved content.'
     : `You’re offline. ${formatCount(pendingCount, 'change')} will sync later.`;
 }
 
