@@ -42,6 +42,15 @@ async def test_sync_omits_mail_older_than_30_days(member):
     assert await list_email_ids(member.client) == []
 
 
+async def test_change_to_a_pruned_message_does_not_store_it_again(member):
+    received_at = subtract_from_now(days=31).isoformat()
+    member.mailbox.script_delta_pages([[build_delta_entry("pruned", receivedDateTime=received_at)]])
+
+    await member.sync_mail()
+
+    assert await list_email_ids(member.client) == []
+
+
 async def test_sync_with_nothing_new_makes_three_graph_requests(member):
     await create_synced_email(member)
     member.mailbox.clear_requests()

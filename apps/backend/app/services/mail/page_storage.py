@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, select, update
 
 from app.database.transactions import Transaction, UserTransaction
-from app.models.emails import EmailItem, Triage
+from app.models.emails import EmailBody, EmailItem, EmailSearchEntry, Triage
 from app.models.mail_sync import FolderCursor
 from app.services.mail.conversion import EmailRows, convert_message
 from app.services.mail.page_preparation import PreparedPage
@@ -77,12 +77,18 @@ async def _insert_emails(transaction: UserTransaction, new_rows: list[EmailRows]
     kept_rows = [
         rows for rows in new_rows if rows.email.received_at >= cutoff or rows.email.id in restored_ids
     ]
+    if not kept_rows:
+        return
     emails = [rows.email for rows in kept_rows]
     await apply_thread_rules(transaction, [email for email in emails if email.id not in restored_ids])
     for email in emails:
         transaction.save(email)
     await transaction.session.flush()
-    transaction.session.add_all(row for rows in kept_rows for row in (rows.body, rows.search_entry))
+    # One statement per table: with one per row, each write to the socket waits for the parsing thread's GIL.
+    await transaction.session.exec(insert(EmailBody).values([rows.body.model_dump() for rows in kept_rows]))
+    await transaction.session.exec(
+        insert(EmailSearchEntry).values([rows.search_entry.model_dump() for rows in kept_rows])
+    )
     if any(email.triage is Triage.PENDING for email in emails):
         transaction.enqueue(triage_pending_mail, transaction.user_id)
 
