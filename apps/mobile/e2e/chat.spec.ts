@@ -189,6 +189,23 @@ test('the list stays in position when the reader has scrolled back', async ({
   await expect(getExchangeList(page).getByText('Paragraph 1.')).toBeInViewport();
 });
 
+test('a reply that is taller than the screen opens at its end', async ({
+  page,
+  openApp,
+  member,
+  control,
+  domain,
+}) => {
+  await scriptReply(control, { matchText: domain, content: LONG_TEXT });
+  await postMessage(member, `Hello from ${domain}`);
+  await openApp();
+
+  await getConversationRow(page, `Hello from ${domain}`).click();
+
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeHidden();
+});
+
 test('a long conversation opens at its end and loads earlier pages', async ({
   page,
   openApp,

@@ -109,6 +109,7 @@ scene('chat with sources', async ({ page, openApp, member, capture }) => {
   await capture('conversation');
 
   await pressButton(page, /memories used$/);
+  await expect(page.getByText('Manages the Lisbon rollout')).toBeVisible();
   await capture('memories-used-sheet');
   await pressButton(page, 'Edit: Manages the Lisbon rollout');
   await capture('memories-used-sheet-editing');

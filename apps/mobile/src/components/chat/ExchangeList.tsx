@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type Ref, useImperativeHandle, useState } from 'react';
+import { type Ref, useImperativeHandle, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/common';
@@ -10,6 +10,11 @@ import { useTheme } from '@/hooks/useTheme';
 import type { Exchange } from '@/types/chat';
 
 import { ExchangeRow } from './ExchangeRow';
+
+/** FlashList opens at the top of an item, so an empty last item makes it open at the very end. */
+const END_ITEM = { id: 'end' };
+
+type ListItem = Exchange | typeof END_ITEM;
 
 export interface ExchangeListHandle {
   scrollToLatest(): void;
@@ -25,8 +30,9 @@ interface ExchangeListProps {
 export function ExchangeList({ ref, exchanges, onStartReached }: ExchangeListProps) {
   const { colors } = useTheme();
   const { listRef, isFollowing, handleScroll, handleResize, resumeFollowing } =
-    useFollowScroll<Exchange>();
-  const [initialIndex] = useState(exchanges.length - 1);
+    useFollowScroll<ListItem>();
+  const items = useMemo(() => [...exchanges, END_ITEM], [exchanges]);
+  const [initialIndex] = useState(exchanges.length);
   const [shownMemoryIds, setShownMemoryIds] = useState<string[] | null>(null);
   useImperativeHandle(ref, () => ({ scrollToLatest: resumeFollowing }));
 
@@ -35,11 +41,16 @@ export function ExchangeList({ ref, exchanges, onStartReached }: ExchangeListPro
       <FlashList
         ref={listRef}
         testID="exchange-list"
-        data={exchanges}
-        keyExtractor={(exchange) => exchange.id}
-        renderItem={({ item }) => (
-          <ExchangeRow exchange={item} onShowMemories={setShownMemoryIds} />
-        )}
+        data={items}
+        keyExtractor={(item) => item.id}
+        getItemType={(item) => (item === END_ITEM ? 'end' : 'exchange')}
+        renderItem={({ item }) =>
+          'message' in item ? (
+            <ExchangeRow exchange={item} onShowMemories={setShownMemoryIds} />
+          ) : (
+            <View style={styles.end} />
+          )
+        }
         initialScrollIndex={initialIndex}
         tabIndex={0}
         keyboardDismissMode="interactive"
@@ -48,7 +59,6 @@ export function ExchangeList({ ref, exchanges, onStartReached }: ExchangeListPro
         onScroll={handleScroll}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
-        contentContainerStyle={styles.content}
       />
       {!isFollowing && (
         <View style={[styles.jumpButton, { backgroundColor: colors.card }]}>
@@ -68,7 +78,7 @@ export function ExchangeList({ ref, exchanges, onStartReached }: ExchangeListPro
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  content: { paddingBottom: spacing.sm },
+  end: { height: spacing.sm },
   jumpButton: {
     position: 'absolute',
     right: spacing.lg,

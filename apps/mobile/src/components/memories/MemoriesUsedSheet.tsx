@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner, Button, ListSkeleton, Sheet } from '@/components/common';
 import { useMemories } from '@/hooks/memories/useMemories';
@@ -51,7 +52,8 @@ function UsedMemories({ memoryIds, onOpenSource }: UsedMemoriesProps) {
   const { memories } = useMemories({ ids: memoryIds });
   const { editMemory, deleteMemory } = useMemoryActions();
   const [editedId, setEditedId] = useState<string | null>(null);
-  if (!memories) return <ListSkeleton variant="card" rowCount={1} />;
+  if (!memories)
+    return <ListSkeleton variant="card" rowCount={memoryIds.length} style={styles.skeleton} />;
 
   const deletedCount = memoryIds.length - memories.length;
   return (
@@ -88,3 +90,7 @@ function UsedMemories({ memoryIds, onOpenSource }: UsedMemoriesProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { paddingHorizontal: 0, paddingTop: 0 },
+});
