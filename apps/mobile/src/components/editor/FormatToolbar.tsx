@@ -4,6 +4,7 @@ import { StyleSheet, type TextStyle, View } from 'react-native';
 import { Icon, IconButton, Text, Touchable } from '@/components/common';
 import { PromptDialog } from '@/components/forms';
 import { MIN_TARGET_SIZE, radii } from '@/constants/layout';
+import { ITALIC_FONT_FAMILY } from '@/constants/typography';
 import { useTheme } from '@/hooks/useTheme';
 import {
   RICH_TEXT_FORMATS,
@@ -18,7 +19,7 @@ const FORMAT_BUTTONS: Record<
   { label: string; letter?: string; style?: TextStyle }
 > = {
   bold: { label: 'Bold', letter: 'B' },
-  italic: { label: 'Italic', letter: 'I', style: { transform: [{ skewX: '-14deg' }] } },
+  italic: { label: 'Italic', letter: 'I', style: { fontFamily: ITALIC_FONT_FAMILY } },
   underline: { label: 'Underline', letter: 'U', style: { textDecorationLine: 'underline' } },
   unorderedList: { label: 'Bulleted list' },
 };

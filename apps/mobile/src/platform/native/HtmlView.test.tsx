@@ -39,10 +39,27 @@ describe('HtmlView', () => {
     expect(onLinkPress).toHaveBeenCalledWith('https://a.example/');
   });
 
+  it('passes a click that its script reports to the app', () => {
+    const { getWebView, onLinkPress } = renderHtmlView();
+
+    fireEvent(getWebView(), 'message', { nativeEvent: { data: '{"linkUrl":"tel:123"}' } });
+
+    expect(onLinkPress).toHaveBeenCalledWith('tel:123');
+  });
+
+  it.each(['contentProcessDidTerminate', 'renderProcessGone'])('remounts after %s', (eventName) => {
+    const { getWebView } = renderHtmlView();
+    const blankWebView = getWebView();
+
+    fireEvent(blankWebView, eventName);
+
+    expect(blankWebView).not.toBeOnTheScreen();
+  });
+
   it('takes the height that its content reports', () => {
     const { getWebView } = renderHtmlView();
 
-    fireEvent(getWebView(), 'message', { nativeEvent: { data: '640' } });
+    fireEvent(getWebView(), 'message', { nativeEvent: { data: '{"height":640}' } });
 
     expect(getWebView().props.containerStyle).toContainEqual({ height: 640 });
   });

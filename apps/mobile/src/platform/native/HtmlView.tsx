@@ -3,28 +3,26 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { WebView, type WebViewMessageEvent } from 'react-native-webview';
 import type { ShouldStartLoadRequest } from 'react-native-webview/lib/WebViewTypes';
 
-import { CONTENT_ELEMENT_ID, buildHtmlDocument } from '../htmlDocument';
+import { buildHtmlDocument } from '../htmlDocument';
 import type { HtmlViewProps } from '../types';
+import { MAIL_BODY_SCRIPT, type MailBodyMessage } from './mailBodyScript';
 import { buildTextScaleCss } from './textScale';
 import { useFontFaceCss } from './useFontFaceCss';
+import { useWebViewRecovery } from './useWebViewRecovery';
 
 const INITIAL_HEIGHT = 24;
-
-// The document's policy blocks its own scripts, but not one that the host injects.
-const REPORT_HEIGHT_SCRIPT = `
-  new ResizeObserver(([entry]) => {
-    window.ReactNativeWebView.postMessage(String(entry.target.offsetHeight));
-  }).observe(document.getElementById('${CONTENT_ELEMENT_ID}'));
-  true;`;
 
 export function HtmlView(props: HtmlViewProps) {
   const { html, css, allowsRemoteImages, accessibilityLabel, onLinkPress } = props;
   const [height, setHeight] = useState(INITIAL_HEIGHT);
   const fontFaceCss = useFontFaceCss();
   const { fontScale } = useWindowDimensions();
+  const { webViewKey, recoveryProps } = useWebViewRecovery();
 
   function handleMessage({ nativeEvent }: WebViewMessageEvent) {
-    setHeight(Number(nativeEvent.data) || INITIAL_HEIGHT);
+    const message = JSON.parse(nativeEvent.data) as MailBodyMessage;
+    if ('linkUrl' in message) onLinkPress(message.linkUrl);
+    else setHeight(Math.max(message.height, INITIAL_HEIGHT));
   }
 
   function handleNavigation({ url }: ShouldStartLoadRequest): boolean {
@@ -41,16 +39,19 @@ export function HtmlView(props: HtmlViewProps) {
   const documentCss = fontFaceCss + css + buildTextScaleCss(fontScale);
   return (
     <WebView
+      key={webViewKey}
+      {...recoveryProps}
       source={{ html: buildHtmlDocument({ html, css: documentCss, allowsRemoteImages }) }}
       // Without the wildcard the library itself opens any URL outside the list.
       originWhitelist={['*']}
       onShouldStartLoadWithRequest={handleNavigation}
-      injectedJavaScript={REPORT_HEIGHT_SCRIPT}
+      injectedJavaScript={MAIL_BODY_SCRIPT}
       onMessage={handleMessage}
       setSupportMultipleWindows={false}
       allowsLinkPreview={false}
       incognito
       scrollEnabled={false}
+      overScrollMode="never"
       accessibilityLabel={accessibilityLabel}
       containerStyle={[styles.container, { height }]}
       style={styles.webView}

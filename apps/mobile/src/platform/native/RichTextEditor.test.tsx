@@ -1,8 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { RichEditor } from 'react-native-pell-rich-editor';
+import { WebView } from 'react-native-webview';
 
 import type { RichTextEditorHandle } from '../types';
+import { CARET_MESSAGE_TYPE } from './editorScript';
 import { RichTextEditor } from './RichTextEditor';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -14,6 +16,7 @@ const UNSAFE_HTML = '<p>Hi<img src="x" onerror="run()"></p>';
 function renderEditor(initialHtml = '') {
   const ref = createRef<RichTextEditorHandle>();
   const onChange = jest.fn();
+  const onCaretMove = jest.fn();
   render(
     <RichTextEditor
       ref={ref}
@@ -23,9 +26,15 @@ function renderEditor(initialHtml = '') {
       colors={COLORS}
       minHeight={100}
       onChange={onChange}
+      onCaretMove={onCaretMove}
     />,
   );
-  return { ref, onChange, getPellProps: () => screen.UNSAFE_getByType(RichEditor).props };
+  return {
+    ref,
+    onChange,
+    onCaretMove,
+    getPellProps: () => screen.UNSAFE_getByType(RichEditor).props,
+  };
 }
 
 describe('RichTextEditor', () => {
@@ -41,6 +50,24 @@ describe('RichTextEditor', () => {
     getPellProps().onChange(UNSAFE_HTML);
 
     expect(onChange).toHaveBeenCalledWith('<p>Hi</p>');
+  });
+
+  it('reports the caret position that its script posts', () => {
+    const { onCaretMove } = renderEditor();
+    const data = JSON.stringify({ type: CARET_MESSAGE_TYPE, data: 480 });
+
+    screen.UNSAFE_getByType(WebView).props.onMessage({ nativeEvent: { data } });
+
+    expect(onCaretMove).toHaveBeenCalledWith(480);
+  });
+
+  it('restores the edited text after the system ends its process', () => {
+    const { getPellProps } = renderEditor('<p>Draft</p>');
+    getPellProps().onChange('<p>Edited</p>');
+
+    act(() => screen.UNSAFE_getByType(WebView).props.onContentProcessDidTerminate());
+
+    expect(getPellProps().initialContentHTML).toBe('<p>Edited</p>');
   });
 
   it('keeps HTML that was set before its page loaded', () => {

@@ -6,21 +6,22 @@ import { sanitizeRichText } from '@/utils/richText';
 
 import { buildEditorCss } from '../editorCss';
 import { RICH_TEXT_FORMATS, type RichTextEditorProps } from '../types';
+import { CARET_MESSAGE_TYPE, buildEditorScript } from './editorScript';
 import { buildTextScaleCss } from './textScale';
 import { useFontFaceCss } from './useFontFaceCss';
+import { useWebViewRecovery } from './useWebViewRecovery';
 
 // pell passes every navigation to Linking.openURL, so no link in the editor may navigate.
 const DISABLE_LINKS_CSS = '.pell-content a { pointer-events: none; }';
-
-function buildLabelScript(label: string): string {
-  return `Object.assign($('#content'), {
-    role: 'textbox', ariaMultiLine: 'true', ariaLabel: ${JSON.stringify(label)} });`;
-}
 
 export function RichTextEditor({ ref, colors, ...props }: RichTextEditorProps) {
   const editorRef = useRef<RichEditor>(null);
   // pell drops commands until its page has loaded, and then reads `initialContentHTML`.
   const [loadedHtml, setLoadedHtml] = useState(() => sanitizeRichText(props.initialHtml));
+  const currentHtml = useRef(loadedHtml);
+  const { webViewKey, recoveryProps } = useWebViewRecovery(() =>
+    setLoadedHtml(currentHtml.current),
+  );
   const fontFaceCss = useFontFaceCss();
   const { fontScale } = useWindowDimensions();
 
@@ -43,9 +44,9 @@ export function RichTextEditor({ ref, colors, ...props }: RichTextEditorProps) {
     focus: () => editorRef.current?.focusContentEditor(),
     blur: () => editorRef.current?.blurContentEditor(),
     setHtml(html) {
-      const sanitizedHtml = sanitizeRichText(html);
-      setLoadedHtml(sanitizedHtml);
-      editorRef.current?.setContentHTML(sanitizedHtml);
+      currentHtml.current = sanitizeRichText(html);
+      setLoadedHtml(currentHtml.current);
+      editorRef.current?.setContentHTML(currentHtml.current);
     },
     toggleFormat(format) {
       editorRef.current?.focusContentEditor();
@@ -58,7 +59,7 @@ export function RichTextEditor({ ref, colors, ...props }: RichTextEditorProps) {
   }));
 
   function handleInitialized() {
-    editorRef.current?.commandDOM(buildLabelScript(props.accessibilityLabel));
+    editorRef.current?.command(buildEditorScript(props.accessibilityLabel));
     editorRef.current?.registerToolbar((activeItems) =>
       props.onActiveFormatsChange?.(
         RICH_TEXT_FORMATS.filter((format) => activeItems.includes(format)),
@@ -66,12 +67,23 @@ export function RichTextEditor({ ref, colors, ...props }: RichTextEditorProps) {
     );
   }
 
+  function handleChange(html: string) {
+    currentHtml.current = sanitizeRichText(html);
+    props.onChange(currentHtml.current);
+  }
+
+  function handleMessage({ type, data }: { type: string; data?: unknown }) {
+    if (type === CARET_MESSAGE_TYPE) props.onCaretMove?.(Number(data));
+  }
+
   if (fontFaceCss === null) {
     return <View style={{ height: props.minHeight }} />;
   }
   return (
     <RichEditor
+      key={webViewKey}
       ref={editorRef}
+      {...recoveryProps}
       initialContentHTML={loadedHtml}
       initialHeight={props.minHeight}
       initialFocus={props.autoFocus}
@@ -81,9 +93,10 @@ export function RichTextEditor({ ref, colors, ...props }: RichTextEditorProps) {
       autoCapitalize="sentences"
       autoCorrect
       pasteAsPlainText
+      overScrollMode="never"
       editorInitializedCallback={handleInitialized}
-      onChange={(html) => props.onChange(sanitizeRichText(html))}
-      onCursorPosition={(offsetY) => props.onCaretMove?.(offsetY)}
+      onChange={handleChange}
+      onMessage={handleMessage}
       onFocus={props.onFocus}
       onBlur={props.onBlur}
     />
