@@ -53,7 +53,7 @@ export function useAppLock() {
     return () => subscription.remove();
   }, []);
 
-  // Android takes its app switcher picture before a cover can render.
+  // The system can take its app switcher picture before the cover has rendered.
   useEffect(() => {
     void screenPrivacy.setEnabled(isEnabled);
   }, [screenPrivacy, isEnabled]);
