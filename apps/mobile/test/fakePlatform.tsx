@@ -117,6 +117,7 @@ export function createFakePlatform(overrides: Partial<PlatformServices> = {}): F
       deleteItem: async (key) => void secureItems.delete(key),
     },
     openUrl: jest.fn(async () => true),
+    setSystemAppearance: jest.fn(),
     DateTimePicker: FakeDateTimePicker,
     HtmlView: FakeHtmlView,
     RichTextEditor: FakeRichTextEditor,

@@ -69,6 +69,7 @@ export function createBrowserPlatform(apiUrl: string): PlatformServices {
     screenPrivacy: { setEnabled: async () => {} },
     secureStore,
     openUrl,
+    setSystemAppearance: () => {},
     DateTimePicker,
     HtmlView,
     RichTextEditor,

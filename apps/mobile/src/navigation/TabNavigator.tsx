@@ -34,7 +34,6 @@ export function TabNavigator() {
     const { selected, unselected } = TAB_ICONS[tabName];
     return {
       headerShown: false,
-      tabBarAccessibilityLabel: tabName,
       tabBarActiveTintColor: colors.primaryText,
       tabBarInactiveTintColor: colors.mutedText,
       tabBarAllowFontScaling: false,

@@ -4,7 +4,7 @@ import type { DatabaseFiles } from './databaseConnection';
 
 type Unsubscribe = () => void;
 
-/** Everything that needs a device. The entry point passes one implementation to `startApp`. */
+/** Everything that needs a device. The entry point passes one implementation to `launchApp`. */
 export interface PlatformServices {
   /** Base URL of the API, without a trailing slash. */
   apiUrl: string;
@@ -21,6 +21,8 @@ export interface PlatformServices {
   secureStore: SecureStore;
   /** Opens an http, https, mailto or tel URL outside the app. Resolves to false for any other. */
   openUrl(url: string): Promise<boolean>;
+  /** Sets the colour scheme of the system's own views, such as keyboards and date pickers. */
+  setSystemAppearance(appearance: 'light' | 'dark' | 'system'): void;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   HtmlView: ComponentType<HtmlViewProps>;
   RichTextEditor: ComponentType<RichTextEditorProps>;
@@ -41,6 +43,7 @@ export interface BackgroundTask {
 
 export interface Biometrics {
   isEnrolled(): Promise<boolean>;
+  /** Falls back to the passcode, and succeeds without a prompt if the device no longer has one. */
   authenticate(promptMessage: string): Promise<boolean>;
 }
 
@@ -161,7 +164,7 @@ export interface RichTextEditorProps {
   autoFocus?: boolean;
   onChange(html: string): void;
   onActiveFormatsChange?(formats: RichTextFormat[]): void;
-  /** `offsetY` is measured from the top of the editor. */
+  /** `offsetY` is the distance from the top of the editor to the bottom of the caret. */
   onCaretMove?(offsetY: number): void;
   onFocus?(): void;
   onBlur?(): void;

@@ -14,7 +14,7 @@ interface ThemeProviderProps {
 
 /** The appearance belongs to the device, not to the user, so it also applies to Sign-in. */
 export function ThemeProvider({ children }: ThemeProviderProps) {
-  const { secureStore } = usePlatform();
+  const { secureStore, setSystemAppearance } = usePlatform();
   const [appearance, setCurrentAppearance] = useState<Appearance>('system');
   const systemColorScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
@@ -25,6 +25,10 @@ export function ThemeProvider({ children }: ThemeProviderProps) {
       if (storedAppearance) setCurrentAppearance(storedAppearance);
     });
   }, [secureStore]);
+
+  useEffect(() => {
+    setSystemAppearance(appearance);
+  }, [setSystemAppearance, appearance]);
 
   function setAppearance(nextAppearance: Appearance) {
     setCurrentAppearance(nextAppearance);

@@ -1,4 +1,5 @@
 import Clipboard from '@react-native-clipboard/clipboard';
+import { Appearance } from 'react-native';
 
 import { expoDatabaseFiles } from '../expoDatabaseFiles';
 import type { PlatformServices } from '../types';
@@ -31,6 +32,8 @@ export function createNativePlatform(apiUrl: string): PlatformServices {
     screenPrivacy,
     secureStore,
     openUrl,
+    setSystemAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     DateTimePicker,
     HtmlView,
     RichTextEditor,
