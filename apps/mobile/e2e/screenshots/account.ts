@@ -2,7 +2,7 @@ import { openSetting, pressInDialog, signInAsInvitee } from '../support/account'
 import { expect, scene } from '../support/screenshots';
 import { answerMailConsent, signInThroughBrowser } from '../support/signIn';
 
-scene('account: sign-in', async ({ page, domain, capture }) => {
+scene('account: sign-in', async ({ page, domain, network, capture }) => {
   await page.goto('/');
   await expect(page.getByText('Know what needs you today')).toBeVisible();
   await capture('sign-in');
@@ -10,6 +10,12 @@ scene('account: sign-in', async ({ page, domain, capture }) => {
   await signInThroughBrowser(page, `stranger@${domain}`);
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('sign-in-refused');
+
+  await page.reload();
+  await expect(page.getByText('Know what needs you today')).toBeVisible();
+  await network.setOffline(true);
+  await expect(page.getByRole('status')).toContainText('offline');
+  await capture('sign-in-offline');
 });
 
 scene('account: mail connect', async ({ page, control, domain, capture }) => {
@@ -88,7 +94,7 @@ scene(
   },
 );
 
-scene('account: feedback', async ({ page, openApp, capture }) => {
+scene('account: feedback', async ({ page, network, openApp, capture }) => {
   await openApp('/settings');
   await openSetting(page, 'Feedback');
   await capture('feedback');
@@ -97,6 +103,12 @@ scene('account: feedback', async ({ page, openApp, capture }) => {
   await page.getByRole('button', { name: 'Send feedback' }).click();
   await expect(page.getByRole('alert')).toBeVisible();
   await capture('feedback-invalid');
+
+  await network.setOffline(true);
+  await page.getByRole('textbox', { name: 'Your feedback' }).fill('Please add a week view.');
+  await page.getByRole('button', { name: 'Send feedback' }).click();
+  await expect(page.getByText('Can’t reach Clearday')).toBeVisible();
+  await capture('feedback-offline');
 
   await page.getByRole('button', { name: 'Back', exact: true }).click();
   await capture('feedback-discard-dialog');

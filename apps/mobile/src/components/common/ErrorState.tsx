@@ -8,7 +8,7 @@ interface ErrorStateProps {
 
 export function ErrorState({
   title = 'This didn’t load',
-  message = 'Nothing was lost. Try again in a moment.',
+  message = 'Nothing was lost. Please try again.',
   onRetry,
 }: ErrorStateProps) {
   return (

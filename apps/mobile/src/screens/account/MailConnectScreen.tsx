@@ -79,7 +79,7 @@ export function MailConnectScreen({ navigation }: RootScreenProps<'MailConnect'>
       footer={footer}
     >
       <View style={styles.introduction}>
-        {!isShortWindow && !hasFailed && (
+        {!isShortWindow && !incompleteConsent && (
           <Illustration name={status === 'error' ? 'error' : 'mail'} />
         )}
         <Text role="heading" variant={isShortWindow ? 'subject' : 'title'} style={styles.title}>

@@ -8,7 +8,6 @@ import {
   EmptyState,
   ErrorState,
   Header,
-  ListSkeleton,
   OfflineState,
   Screen,
   Sheet,
@@ -16,6 +15,7 @@ import {
 import { InviteForm } from '@/components/team/InviteForm';
 import { MemberMenu } from '@/components/team/MemberMenu';
 import { TeamList } from '@/components/team/TeamList';
+import { TeamSkeleton } from '@/components/team/TeamSkeleton';
 import { useProfile } from '@/hooks/useAccount';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useTeam, useTeamActions } from '@/hooks/useTeam';
@@ -54,7 +54,7 @@ export function TeamScreen({ navigation }: RootScreenProps<'Team'>) {
   function renderPlaceholder() {
     if (!isOnline) return <OfflineState message="Managing your team needs a connection." />;
     if (hasFailed) return <ErrorState title="Team didn’t load" onRetry={refresh} />;
-    return <ListSkeleton variant="avatar" />;
+    return <TeamSkeleton />;
   }
 
   return (
