@@ -122,6 +122,12 @@ scene('chat with sources', async ({ page, openApp, member, capture }) => {
   await capture('conversation-rename-dialog');
   await pressButton(page, 'Cancel');
 
+  await pressButton(page, 'Linked notes');
+  await expect(page.getByText('None yet.')).toBeVisible();
+  await capture('conversation-linked-notes-empty');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+
   await pressButton(page, 'Save as note');
   await pressButton(page, 'Linked notes');
   await expect(page.getByText('1 note from this conversation.')).toBeVisible();
@@ -175,6 +181,35 @@ scene('chat failures', async ({ page, openApp, member, control, domain, network,
   await capture('conversation-deleted');
 });
 
+scene('chat before its messages have synced', async ({ page, openApp, member, capture }) => {
+  await createConversation(member, ROLLOUT_TITLE, 'Good morning');
+  await page.route('**/changes*', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), messages: [] } });
+  });
+  await openApp();
+  await getConversationRow(page, ROLLOUT_TITLE).click();
+  await expect(getComposer(page)).toBeVisible();
+  await capture('conversation-loading');
+  await page.unrouteAll({ behavior: 'wait' });
+});
+
+scene('chat with a rejected message', async ({ page, openApp, capture }) => {
+  await page.route('**/chats/*/messages', (route) =>
+    route.fulfill({
+      status: 422,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'validation_failed', message: 'Rejected by the test.' },
+    }),
+  );
+  await openApp();
+  await startChat(page, 'Summarize the vendor review');
+  await expect(page.getByText('This message wasn’t sent.')).toBeVisible();
+  await sendMessage(page, 'Keep it short');
+  await expect(page.getByText('Waiting for an earlier message')).toBeVisible();
+  await capture('conversation-rejected');
+});
+
 scene('chat with long content', async ({ page, openApp, member, control, domain, capture }) => {
   await scriptReply(control, { matchText: domain, content: FORMATTED_REPLY });
   await createConversation(member, LONG_TITLE, `Compare https://${domain}/${'quotes'.repeat(12)}`);
@@ -182,6 +217,13 @@ scene('chat with long content', async ({ page, openApp, member, control, domain,
   await getConversationRow(page, LONG_TITLE).click();
   await waitForReply(page);
   await capture('conversation-long-content');
+
+  await sendMessage(page, 'Thanks');
+  await expect(getExchangeList(page).getByText('Noted.')).toBeInViewport();
+  await getExchangeList(page).hover();
+  await page.mouse.wheel(0, -5000);
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  await capture('conversation-scrolled-back');
 });
 
 scene('chat with proposals', async ({ page, openApp, member, control, domain, capture }) => {

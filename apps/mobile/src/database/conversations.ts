@@ -1,5 +1,4 @@
 import { type SQL, and, desc, eq, exists, ne, or, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { ConversationListItem } from '@/types/chat';
 import type { Conversation } from '@/types/feed';
@@ -8,6 +7,7 @@ import { foldSearchText, splitSearchTerms } from '@/utils/searchText';
 import { defineCachedTable } from './cachedTable';
 import type { Reader } from './localDatabase';
 import { conversations, messages } from './schema/assistant';
+import { containsTerm } from './searchConditions';
 
 export const cachedConversations = defineCachedTable(conversations, (record: Conversation) => ({
   id: record.id,
@@ -16,10 +16,6 @@ export const cachedConversations = defineCachedTable(conversations, (record: Con
   searchText: foldSearchText(record.title),
   record,
 }));
-
-function containsTerm(column: SQLiteColumn, term: string): SQL {
-  return sql`instr(${column}, ${term}) > 0`;
-}
 
 /** A subquery for the text of the newest message that meets `condition`. */
 function selectNewestContent(reader: Reader, condition: SQL) {

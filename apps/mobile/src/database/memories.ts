@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 
 import type { Memory } from '@/types/feed';
 import type { MemoryFilter, MemoryListItem } from '@/types/memories';
@@ -7,6 +7,7 @@ import { foldSearchText, splitSearchTerms } from '@/utils/searchText';
 import { defineCachedTable } from './cachedTable';
 import type { Reader } from './localDatabase';
 import { conversations, memories } from './schema/assistant';
+import { containsTerm } from './searchConditions';
 
 export const cachedMemories = defineCachedTable(memories, (record: Memory) => ({
   id: record.id,
@@ -28,9 +29,7 @@ export async function listMemories(
     .where(
       and(
         ids && inArray(memories.id, ids),
-        ...splitSearchTerms(searchText).map(
-          (term) => sql`instr(${memories.searchText}, ${term}) > 0`,
-        ),
+        ...splitSearchTerms(searchText).map((term) => containsTerm(memories.searchText, term)),
       ),
     )
     .orderBy(desc(memories.createdAt), desc(memories.id));

@@ -31,7 +31,7 @@ export const chatApi = localApi.injectEndpoints({
     getProposedDraft: build.query(createLocalQuery([drafts], getDraft)),
     getOpenMail: build.query<OpenMail, void>(createLocalQuery([threads], summarizeOpenMail)),
 
-    sendMessage: build.mutation<number, NewMessage>({ queryFn: withTransaction(queueMessage) }),
+    sendMessage: build.mutation<void, NewMessage>({ queryFn: withTransaction(queueMessage) }),
     retryReply: build.mutation<void, Exchange>({ queryFn: withTransaction(queueRetry) }),
     acceptProposal: build.mutation<number | null, ProposalAcceptance>({
       queryFn: withTransaction(queueProposalAcceptance),

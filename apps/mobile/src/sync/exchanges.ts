@@ -5,30 +5,41 @@ import type { Reader, Transaction } from '@/database/localDatabase';
 import { getMessage, listRepliesSince, listUserMessages } from '@/database/messages';
 import type { OutboxWrite } from '@/database/outbox';
 import { getProfile } from '@/database/profiles';
-import type { Exchange, NewMessage } from '@/types/chat';
+import type { Exchange, MessageWriteStatus, NewMessage } from '@/types/chat';
 import type { ChatMessage } from '@/types/feed';
 
 import { type SendMessagePayload, sendMessageOperation } from './operations/chat';
 import { acceptProposalOperation } from './operations/proposals';
 import { enqueueWrite, listWrites, retryRejectedWrite } from './outbox';
 
-function summarizeWrite({ id, rejectionCode, retryAt }: OutboxWrite): Exchange['write'] {
-  if (rejectionCode !== null) return { id, status: 'rejected' };
-  return { id, status: retryAt > 0 ? 'delayed' : 'pending' };
+type MessageWrite = OutboxWrite<SendMessagePayload>;
+
+/** Oldest first, which is the order in which they are sent. */
+async function listMessageWrites(reader: Reader, conversationId: string): Promise<MessageWrite[]> {
+  const writes = await listWrites(reader, sendMessageOperation);
+  return writes.filter(({ payload }) => payload.conversationId === conversationId);
+}
+
+function getWriteStatus(write: MessageWrite, writes: MessageWrite[]): MessageWriteStatus {
+  if (write.rejectionCode !== null) return 'rejected';
+  const failedWrite = writes.find(({ rejectionCode, retryAt }) => rejectionCode || retryAt > 0);
+  if (!failedWrite) return 'pending';
+  return failedWrite === write ? 'delayed' : 'blocked';
 }
 
 function buildExchange(
   message: ChatMessage,
   reply: ChatMessage | undefined,
-  write: OutboxWrite<SendMessagePayload> | undefined,
+  writes: MessageWrite[],
 ): Exchange {
+  const write = writes.findLast(({ payload }) => payload.id === message.id);
   const attempt = Math.max(reply?.attempt ?? 1, write?.payload.attempt ?? 1);
   return {
     id: message.id,
     message,
     attempt,
     reply: reply?.attempt === attempt ? reply : null,
-    write: write ? summarizeWrite(write) : null,
+    write: write ? { id: write.id, status: getWriteStatus(write, writes) } : null,
   };
 }
 
@@ -38,24 +49,27 @@ export async function listExchanges(
   { conversationId, limit }: { conversationId: string; limit: number },
 ): Promise<Exchange[]> {
   // Read first: an acknowledgement between the reads then shows its reply, not an earlier attempt.
-  const writes = await listWrites(reader, sendMessageOperation);
+  const writes = await listMessageWrites(reader, conversationId);
   const userMessages = await listUserMessages(reader, conversationId, limit);
   const replies = userMessages[0] ? await listRepliesSince(reader, userMessages[0]) : [];
 
-  const writesByMessageId = new Map(writes.map((write) => [write.payload.id, write]));
   const repliesByMessageId = new Map(replies.map((reply) => [reply.replyToId, reply]));
   return userMessages.map((message) =>
-    buildExchange(message, repliesByMessageId.get(message.id), writesByMessageId.get(message.id)),
+    buildExchange(message, repliesByMessageId.get(message.id), writes),
   );
 }
 
-export async function queueMessage(transaction: Transaction, message: NewMessage): Promise<number> {
+export async function queueMessage(transaction: Transaction, message: NewMessage): Promise<void> {
+  // A prompt stays on screen until its message is stored, so a double tap arrives here twice.
+  const writes = await listMessageWrites(transaction, message.conversationId);
+  if (writes.at(-1)?.payload.content === message.content) return;
+
   const conversation = await getConversation(transaction, message.conversationId);
   const profile = await getProfile(transaction);
   // A device whose clock is behind must still list the message last.
   const earliestTime = conversation ? Date.parse(conversation.updatedAt) + 1 : 0;
 
-  return enqueueWrite(transaction, sendMessageOperation, {
+  await enqueueWrite(transaction, sendMessageOperation, {
     ...message,
     id: randomUUID(),
     createdAt: new Date(Math.max(Date.now(), earliestTime)).toISOString(),

@@ -17,6 +17,9 @@ export interface NewMessage {
   eventId?: string;
 }
 
+/** `delayed` has failed and will be retried; `blocked` waits behind a delayed or rejected message. */
+export type MessageWriteStatus = 'pending' | 'delayed' | 'blocked' | 'rejected';
+
 /** A message of the user with its reply. */
 export interface Exchange {
   id: string;
@@ -26,7 +29,7 @@ export interface Exchange {
   /** Null until the server has started `attempt`. */
   reply: ChatMessage | null;
   /** The outbox write that requests `attempt`, until the server has acknowledged it. */
-  write: { id: number; status: 'pending' | 'delayed' | 'rejected' } | null;
+  write: { id: number; status: MessageWriteStatus } | null;
 }
 
 export interface ConversationListItem {

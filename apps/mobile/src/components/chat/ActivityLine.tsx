@@ -2,8 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Logo, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 export function ActivityLine({ label, isLive = false }: { label: string; isLive?: boolean }) {
+  useVoiceOverAnnouncement(isLive ? label : undefined);
+
   return (
     <View style={styles.line}>
       <Logo size={24} />

@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip, IconButton, Text, TextInput } from '@/components/common';
-import { CharacterCounter } from '@/components/forms';
+import { Chip, IconButton, TextInput } from '@/components/common';
+import { LengthNotice } from '@/components/forms/LengthNotice';
 import { MAX_MESSAGE_LENGTH } from '@/constants/assistant';
 import { radii, shadows, spacing } from '@/constants/layout';
 import { useComposerText } from '@/hooks/chat/useComposerText';
@@ -9,7 +10,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { countCharacters } from '@/utils/text';
 
 const COUNTER_THRESHOLD = 0.9 * MAX_MESSAGE_LENGTH;
-const MAX_INPUT_HEIGHT = 140;
+const MAX_INPUT_HEIGHT = 120;
 
 interface ComposerProps {
   /** Null in a new chat. */
@@ -20,14 +21,23 @@ interface ComposerProps {
   onSend: (text: string) => Promise<boolean>;
   /** Set while a reply can be stopped. */
   onStop?: () => void;
+  onEmptyChange: (isEmpty: boolean) => void;
 }
 
-export function Composer({ conversationId, suggestions, onSend, onStop }: ComposerProps) {
+export function Composer({
+  conversationId,
+  suggestions,
+  onSend,
+  onStop,
+  onEmptyChange,
+}: ComposerProps) {
   const { colors } = useTheme();
   const { text, changeText, clearText } = useComposerText(conversationId);
   const content = text.trim();
   const characterCount = countCharacters(content);
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;
+  const isEmpty = content === '';
+  useEffect(() => onEmptyChange(isEmpty), [isEmpty, onEmptyChange]);
 
   async function sendText() {
     clearText();
@@ -36,7 +46,7 @@ export function Composer({ conversationId, suggestions, onSend, onStop }: Compos
 
   return (
     <View style={styles.composer}>
-      {text === '' && suggestions.length > 0 && (
+      {isEmpty && suggestions.length > 0 && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="handled"
@@ -55,12 +65,12 @@ export function Composer({ conversationId, suggestions, onSend, onStop }: Compos
         </ScrollView>
       )}
       {characterCount >= COUNTER_THRESHOLD && (
-        <View style={styles.limit}>
-          <Text role="alert" variant="caption" color="errorText" style={styles.limitMessage}>
-            {isTooLong ? 'Too long to send.' : ''}
-          </Text>
-          <CharacterCounter text={content} maxLength={MAX_MESSAGE_LENGTH} />
-        </View>
+        <LengthNotice
+          text={content}
+          maxLength={MAX_MESSAGE_LENGTH}
+          error={isTooLong ? 'Too long to send.' : undefined}
+          style={styles.notice}
+        />
       )}
       <View
         style={[
@@ -86,7 +96,7 @@ export function Composer({ conversationId, suggestions, onSend, onStop }: Compos
             icon="arrow-up"
             label="Send"
             variant="primary"
-            isDisabled={content === '' || isTooLong}
+            isDisabled={isEmpty || isTooLong}
             onPress={() => void sendText()}
           />
         )}
@@ -103,13 +113,7 @@ const styles = StyleSheet.create({
     paddingTop: 5,
     paddingBottom: spacing.sm,
   },
-  limit: {
-    flexDirection: 'row',
-    gap: spacing.md,
-    paddingHorizontal: spacing.xxl,
-    paddingBottom: spacing.xs,
-  },
-  limitMessage: { flex: 1 },
+  notice: { paddingHorizontal: spacing.xxl, paddingBottom: spacing.xs },
   field: {
     flexDirection: 'row',
     alignItems: 'flex-end',
@@ -121,5 +125,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     boxShadow: shadows.card,
   },
-  input: { flex: 1, alignSelf: 'center', maxHeight: MAX_INPUT_HEIGHT, paddingVertical: 10 },
+  input: {
+    flex: 1,
+    alignSelf: 'center',
+    maxHeight: MAX_INPUT_HEIGHT,
+    marginVertical: 10,
+    paddingVertical: 0,
+  },
 });

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import { EmptyState, ErrorState, Screen } from '@/components/common';
 import { STARTER_PROMPTS } from '@/constants/assistant';
-import { useConversation } from '@/hooks/chat/useConversation';
+import { type ConversationOptions, useConversation } from '@/hooks/chat/useConversation';
+import { useReplyAnnouncement } from '@/hooks/chat/useReplyAnnouncement';
 import { useStopReply } from '@/hooks/chat/useStopReply';
 import type { Exchange } from '@/types/chat';
 
@@ -10,15 +11,7 @@ import { Composer } from './Composer';
 import { ConversationHeader } from './ConversationHeader';
 import { ConversationSkeleton } from './ConversationSkeleton';
 import { ExchangeList, type ExchangeListHandle } from './ExchangeList';
-import { StarterPrompts } from './StarterPrompts';
-
-interface ConversationViewProps {
-  conversationId: string;
-  /** The conversation did not exist when the screen opened. */
-  isNew: boolean;
-  initialPrompt?: string;
-  eventId?: string;
-}
+import { NewChatIntroduction } from './NewChatIntroduction';
 
 /** The starter prompts that have not been asked, once the latest reply is complete. */
 function listSuggestions(exchanges: Exchange[] = []): string[] {
@@ -28,12 +21,21 @@ function listSuggestions(exchanges: Exchange[] = []): string[] {
   );
 }
 
-export function ConversationView({ isNew, ...options }: ConversationViewProps) {
-  const { conversation, exchanges, hasFailed, reload, loadEarlier, sendMessage } =
-    useConversation(options);
+export function ConversationView(options: ConversationOptions) {
+  const {
+    conversation,
+    exchanges,
+    isBlank,
+    isDeleted,
+    hasFailed,
+    reload,
+    loadEarlier,
+    sendMessage,
+  } = useConversation(options);
   const stopReply = useStopReply(exchanges);
   const listRef = useRef<ExchangeListHandle>(null);
-  const isBlank = isNew && !conversation && !options.initialPrompt;
+  const [isComposerEmpty, setIsComposerEmpty] = useState(true);
+  useReplyAnnouncement(exchanges);
 
   function sendAndScroll(text: string) {
     listRef.current?.scrollToLatest();
@@ -42,19 +44,26 @@ export function ConversationView({ isNew, ...options }: ConversationViewProps) {
 
   function renderContent() {
     if (hasFailed) return <ErrorState onRetry={reload} />;
-    if (!isNew && conversation === null) {
+    if (isDeleted) {
       return (
         <EmptyState
           illustration="chat"
           title="This conversation was deleted"
-          message="Its notes and memories are still there."
+          message="Its notes and memories are still there. A new message starts a new chat."
         />
       );
     }
     if (exchanges?.length) {
       return <ExchangeList ref={listRef} exchanges={exchanges} onStartReached={loadEarlier} />;
     }
-    if (isBlank) return <StarterPrompts onSelect={(prompt) => void sendMessage(prompt)} />;
+    if (isBlank) {
+      return (
+        <NewChatIntroduction
+          showsPrompts={isComposerEmpty}
+          onSelectPrompt={(prompt) => void sendMessage(prompt)}
+        />
+      );
+    }
     return <ConversationSkeleton />;
   }
 
@@ -62,7 +71,7 @@ export function ConversationView({ isNew, ...options }: ConversationViewProps) {
     <Screen
       header={
         <ConversationHeader
-          title={isBlank ? 'New chat' : conversation?.title}
+          title={conversation?.title ?? (options.isNew || isDeleted ? 'New chat' : undefined)}
           conversation={conversation}
         />
       }
@@ -70,9 +79,10 @@ export function ConversationView({ isNew, ...options }: ConversationViewProps) {
       {renderContent()}
       <Composer
         conversationId={isBlank ? null : options.conversationId}
-        suggestions={listSuggestions(exchanges)}
+        suggestions={isDeleted ? [] : listSuggestions(exchanges)}
         onSend={sendAndScroll}
         onStop={stopReply}
+        onEmptyChange={setIsComposerEmpty}
       />
     </Screen>
   );

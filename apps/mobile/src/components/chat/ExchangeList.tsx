@@ -61,7 +61,9 @@ export function ExchangeList({ ref, exchanges, onStartReached }: ExchangeListPro
         onStartReachedThreshold={1}
       />
       {!isFollowing && (
-        <View style={[styles.jumpButton, { backgroundColor: colors.card }]}>
+        <View
+          style={[styles.jumpButton, { backgroundColor: colors.card, borderColor: colors.border }]}
+        >
           <IconButton icon="arrow-down" label="Jump to latest" onPress={resumeFollowing} />
         </View>
       )}
@@ -81,8 +83,9 @@ const styles = StyleSheet.create({
   end: { height: spacing.sm },
   jumpButton: {
     position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.md,
+    alignSelf: 'center',
+    bottom: spacing.sm,
+    borderWidth: 1,
     borderRadius: radii.pill,
     boxShadow: shadows.floating,
   },

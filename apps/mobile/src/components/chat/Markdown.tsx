@@ -1,6 +1,6 @@
 import type { Token, Tokens } from 'marked';
 import { memo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Divider, Text } from '@/components/common';
 import { radii, spacing } from '@/constants/layout';
@@ -14,9 +14,9 @@ import {
 } from '@/utils/chat/markdown';
 
 import { CitationsContext, MarkdownInline, MONOSPACE_FONT } from './MarkdownInline';
+import { MarkdownTable } from './MarkdownTable';
 
 const NO_CITATIONS: Citation[] = [];
-const TABLE_COLUMN_WIDTH = 104;
 
 interface MarkdownProps {
   text: string;
@@ -78,7 +78,7 @@ function Block({ token }: { token: MarkdownToken }) {
         </View>
       );
     case 'table':
-      return <Table token={token} />;
+      return <MarkdownTable token={token} />;
     case 'hr':
       return <Divider />;
     default:
@@ -107,41 +107,6 @@ function List({ token }: { token: Tokens.List }) {
   );
 }
 
-function Table({ token: { header, rows } }: { token: Tokens.Table }) {
-  const { colors } = useTheme();
-
-  return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      style={[styles.table, { borderColor: colors.border }]}
-      contentContainerStyle={styles.tableContent}
-    >
-      {[header, ...rows].map((cells, rowIndex) => (
-        <View
-          key={rowIndex}
-          style={[
-            styles.tableRow,
-            rowIndex === 0
-              ? { backgroundColor: colors.fill }
-              : { borderTopWidth: 1, borderTopColor: colors.border },
-          ]}
-        >
-          {cells.map((cell, columnIndex) => (
-            <Text
-              key={columnIndex}
-              weight={cell.header ? 'semibold' : 'regular'}
-              style={[styles.tableCell, cell.align && { textAlign: cell.align }]}
-            >
-              <MarkdownInline tokens={cell.tokens} />
-            </Text>
-          ))}
-        </View>
-      ))}
-    </ScrollView>
-  );
-}
-
 const styles = StyleSheet.create({
   blocks: { gap: spacing.sm },
   listItem: { flexDirection: 'row', gap: spacing.xs },
@@ -150,8 +115,4 @@ const styles = StyleSheet.create({
   quote: { paddingLeft: spacing.md, borderLeftWidth: 3 },
   codeBlock: { padding: spacing.md, borderRadius: radii.control },
   code: { fontFamily: MONOSPACE_FONT },
-  table: { borderWidth: 1, borderRadius: radii.control },
-  tableContent: { flexDirection: 'column', flexGrow: 1 },
-  tableRow: { flexDirection: 'row' },
-  tableCell: { flexGrow: 1, width: TABLE_COLUMN_WIDTH, padding: spacing.sm },
 });

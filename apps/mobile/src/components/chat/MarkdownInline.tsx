@@ -3,7 +3,7 @@ import type { Token, Tokens } from 'marked';
 import { createContext, use } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 
-import { fontFamilies } from '@/constants/typography';
+import { fontFamilies, ITALIC_FONT_FAMILY } from '@/constants/typography';
 import { useOpenLink } from '@/hooks/mail/useOpenLink';
 import { useTheme } from '@/hooks/useTheme';
 import type { Citation } from '@/types/chat';
@@ -79,7 +79,7 @@ function Link({ token }: { token: Tokens.Link }) {
 
 const styles = StyleSheet.create({
   strong: { fontFamily: fontFamilies.semibold },
-  em: { fontStyle: 'italic' },
+  em: { fontFamily: ITALIC_FONT_FAMILY },
   del: { textDecorationLine: 'line-through' },
   code: { fontFamily: MONOSPACE_FONT, fontSize: 14 },
   link: { textDecorationLine: 'underline' },

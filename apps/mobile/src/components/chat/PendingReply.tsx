@@ -6,7 +6,7 @@ import { useReplyStream } from '@/hooks/chat/useReplyStream';
 import { useRetryReply } from '@/hooks/chat/useRetryReply';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import type { Exchange } from '@/types/chat';
-import { formatOngoingActivity } from '@/utils/chat/replyLabels';
+import { formatOngoingActivity, formatQueuedMessage } from '@/utils/chat/replyLabels';
 
 import { ActivityLine } from './ActivityLine';
 import { Markdown } from './Markdown';
@@ -32,14 +32,11 @@ export function PendingReply({ exchange }: { exchange: Exchange }) {
     );
   }
 
-  if (!hasStarted && (!isOnline || writeStatus === 'delayed')) {
+  const queuedLabel = formatQueuedMessage(writeStatus, isOnline);
+  if (!hasStarted && queuedLabel) {
     return (
       <View style={styles.queued}>
-        <Chip
-          label={isOnline ? 'Not sent yet. Trying again…' : 'Sends when you’re online'}
-          icon="cloud-upload-outline"
-          tone="warning"
-        />
+        <Chip label={queuedLabel} icon="cloud-upload-outline" tone="warning" />
       </View>
     );
   }

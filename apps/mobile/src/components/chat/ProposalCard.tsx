@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, Chip, type IconName, IconTile, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useProposal } from '@/hooks/chat/useProposal';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import type { Proposal } from '@/types/chat';
 import type { ChatMessage } from '@/types/feed';
 import { formatDateTime } from '@/utils/dates';
@@ -31,11 +32,12 @@ const APPEARANCES: Record<Proposal['type'], ProposalAppearance> = {
 export function ProposalCard({ reply, proposal }: { reply: ChatMessage; proposal: Proposal }) {
   const { status, runProposal } = useProposal(reply, proposal);
   const { icon, actionLabel, completedLabel, lineCount } = APPEARANCES[proposal.type];
+  const isStacked = useIsTextEnlarged();
 
   return (
-    <Card isPadded={false} style={styles.card}>
-      <IconTile icon={icon} />
-      <View style={styles.labels}>
+    <Card isPadded={false} style={[styles.card, !isStacked && styles.row]}>
+      {!isStacked && <IconTile icon={icon} />}
+      <View style={!isStacked && styles.labels}>
         <Text weight="semibold" numberOfLines={lineCount}>
           {proposal.title}
         </Text>
@@ -65,6 +67,7 @@ export function ProposalCard({ reply, proposal }: { reply: ChatMessage; proposal
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  card: { gap: spacing.md, padding: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   labels: { flex: 1 },
 });

@@ -4,15 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Text } from '@/components/common';
 import { MIN_TARGET_SIZE, spacing } from '@/constants/layout';
 import { useOpenCitation } from '@/hooks/chat/useOpenCitation';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import type { Citation } from '@/types/chat';
 import { formatDayLabel } from '@/utils/dates';
 import { formatNoteTitle } from '@/utils/notes';
 import { getFirstName } from '@/utils/text';
 
-const COLUMN_COUNT = 2;
-
 export function SourceCards({ citations }: { citations: Citation[] }) {
-  return chunk(citations, COLUMN_COUNT).map((rowCitations, rowIndex) => (
+  const columnCount = useIsTextEnlarged() ? 1 : 2;
+
+  return chunk(citations, columnCount).map((rowCitations, rowIndex) => (
     <View key={rowIndex} style={styles.row}>
       {rowCitations.map((citation) => (
         <SourceCard key={citation.number} citation={citation} />

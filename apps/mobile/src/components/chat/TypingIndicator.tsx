@@ -17,7 +17,7 @@ const DOT_DELAYS_MS = [0, 150, 300];
 /** Reanimated skips the pulse when the system asks for reduced motion. */
 export function TypingIndicator() {
   return (
-    <View role="progressbar" aria-label="Your assistant is typing" style={styles.dots}>
+    <View accessible role="progressbar" aria-label="Your assistant is typing" style={styles.dots}>
       {DOT_DELAYS_MS.map((delayMs) => (
         <Dot key={delayMs} delayMs={delayMs} />
       ))}

@@ -1,10 +1,12 @@
+import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner, Button, ListSkeleton, Sheet } from '@/components/common';
+import { Banner, Button, ErrorState, ListSkeleton, Sheet } from '@/components/common';
 import { useMemories } from '@/hooks/memories/useMemories';
 import { useMemoryActions } from '@/hooks/memories/useMemoryActions';
 import { useRootNavigation } from '@/navigation/navigators';
+import type { Memory } from '@/types/feed';
 import { formatCount } from '@/utils/text';
 
 import { MemoryCard } from './MemoryCard';
@@ -37,8 +39,11 @@ export function MemoriesUsedSheet({
 
   return (
     <Sheet isVisible={isVisible} onClose={onClose} title="Memories used" subtitle={subtitle}>
-      <UsedMemories memoryIds={memoryIds} onOpenSource={openConversation} />
-      <Button label="See all memories" variant="tinted" onPress={openMemories} />
+      <UsedMemories
+        memoryIds={memoryIds}
+        onOpenSource={openConversation}
+        onOpenAll={openMemories}
+      />
     </Sheet>
   );
 }
@@ -46,39 +51,45 @@ export function MemoriesUsedSheet({
 interface UsedMemoriesProps {
   memoryIds: string[];
   onOpenSource: (conversationId: string) => void;
+  onOpenAll: () => void;
 }
 
-function UsedMemories({ memoryIds, onOpenSource }: UsedMemoriesProps) {
-  const { memories } = useMemories({ ids: memoryIds });
+function UsedMemories({ memoryIds, onOpenSource, onOpenAll }: UsedMemoriesProps) {
+  const { memories, hasFailed, reload } = useMemories({ ids: memoryIds });
   const { editMemory, deleteMemory } = useMemoryActions();
-  const [editedId, setEditedId] = useState<string | null>(null);
-  if (!memories)
-    return <ListSkeleton variant="card" rowCount={memoryIds.length} style={styles.skeleton} />;
+  const [editedMemory, setEditedMemory] = useState<Memory | null>(null);
 
+  // A sheet cannot scroll to an input, so other cards could push the editor under the keyboard.
+  if (editedMemory) {
+    return (
+      <MemoryEditor
+        fact={editedMemory.fact}
+        onSave={(text) => {
+          editMemory(editedMemory, text);
+          setEditedMemory(null);
+        }}
+        onCancel={() => setEditedMemory(null)}
+      />
+    );
+  }
+  if (hasFailed) return <ErrorState onRetry={reload} />;
+  if (!memories) {
+    return <ListSkeleton variant="card" rowCount={memoryIds.length} style={styles.skeleton} />;
+  }
+
+  const rankedMemories = sortBy(memories, [({ id }) => memoryIds.indexOf(id)]);
   const deletedCount = memoryIds.length - memories.length;
   return (
     <>
-      {memories.map((memory) =>
-        memory.id === editedId ? (
-          <MemoryEditor
-            key={memory.id}
-            fact={memory.fact}
-            onSave={(text) => {
-              editMemory(memory, text);
-              setEditedId(null);
-            }}
-            onCancel={() => setEditedId(null)}
-          />
-        ) : (
-          <MemoryCard
-            key={memory.id}
-            memory={memory}
-            onEdit={() => setEditedId(memory.id)}
-            onDelete={deleteMemory}
-            onOpenSource={onOpenSource}
-          />
-        ),
-      )}
+      {rankedMemories.map((memory) => (
+        <MemoryCard
+          key={memory.id}
+          memory={memory}
+          onEdit={setEditedMemory}
+          onDelete={deleteMemory}
+          onOpenSource={onOpenSource}
+        />
+      ))}
       {deletedCount > 0 && (
         <Banner
           isInset
@@ -87,6 +98,7 @@ function UsedMemories({ memoryIds, onOpenSource }: UsedMemoriesProps) {
           message={`${formatCount(deletedCount, 'memory has', 'memories have')} since been deleted or replaced.`}
         />
       )}
+      <Button label="See all memories" variant="tinted" onPress={onOpenAll} />
     </>
   );
 }

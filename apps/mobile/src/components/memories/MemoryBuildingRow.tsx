@@ -12,9 +12,7 @@ export function MemoryBuildingRow() {
       <ListRow
         icon={isEnabled ? 'bulb-outline' : 'pause-outline'}
         title={TITLE}
-        subtitle={
-          isEnabled ? 'Only from what you write yourself.' : 'Paused. Nothing new is learned.'
-        }
+        subtitle={isEnabled ? 'Only from what you write.' : 'Paused. Nothing new is learned.'}
         trailing={<Switch label={TITLE} value={isEnabled} onValueChange={setEnabled} />}
       />
     </ListGroup>

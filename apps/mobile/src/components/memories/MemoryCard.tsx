@@ -29,8 +29,24 @@ export const MemoryCard = memo(function MemoryCard({
 
   return (
     <Card isPadded={false} style={styles.card}>
-      <View style={styles.content}>
-        <Text weight="medium">{fact}</Text>
+      <View style={styles.factRow}>
+        <Text weight="medium" style={styles.fact}>
+          {fact}
+        </Text>
+        <IconButton
+          icon="pencil-outline"
+          label={`Edit: ${fact}`}
+          variant="muted"
+          onPress={() => onEdit(memory)}
+        />
+        <IconButton
+          icon="trash-outline"
+          label={`Delete: ${fact}`}
+          variant="muted"
+          onPress={() => onDelete(memory)}
+        />
+      </View>
+      <View style={styles.details}>
         {showsQuotation && quotation !== null && (
           <Text variant="caption" color="mutedText" numberOfLines={2}>
             {`You said “${quotation}”`}
@@ -48,31 +64,34 @@ export const MemoryCard = memo(function MemoryCard({
             <Text variant="caption" color="primaryText" numberOfLines={1} style={styles.title}>
               {sourceTitle}
             </Text>
-            <Text variant="caption" color="mutedText">{`· ${time}`}</Text>
+            <Text variant="caption" color="mutedText" style={styles.time}>{`· ${time}`}</Text>
           </Touchable>
         ) : (
           <Text variant="caption" color="mutedText">{`Saved · ${time}`}</Text>
         )}
       </View>
-      <IconButton
-        icon="pencil-outline"
-        label={`Edit: ${fact}`}
-        variant="muted"
-        onPress={() => onEdit(memory)}
-      />
-      <IconButton
-        icon="trash-outline"
-        label={`Delete: ${fact}`}
-        variant="muted"
-        onPress={() => onDelete(memory)}
-      />
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingLeft: spacing.lg, paddingRight: 2 },
-  content: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
-  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  card: { paddingLeft: spacing.lg, paddingBottom: spacing.md },
+  factRow: { flexDirection: 'row', paddingRight: 2 },
+  fact: { flex: 1, paddingVertical: spacing.md },
+  // Overlaps the empty lower edge of the buttons, whose targets are taller than a line.
+  details: {
+    gap: spacing.xs,
+    marginTop: -spacing.sm,
+    paddingRight: spacing.lg,
+    pointerEvents: 'box-none',
+  },
+  source: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    gap: spacing.xs,
+  },
   title: { flexShrink: 1 },
+  time: { flexShrink: 0 },
 });

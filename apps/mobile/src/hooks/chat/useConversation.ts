@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { usePageLimit } from '@/hooks/usePageLimit';
 import {
   useGetConversationQuery,
   useListExchangesQuery,
@@ -8,18 +9,27 @@ import {
 
 const PAGE_SIZE = 15;
 
-interface ConversationOptions {
+export interface ConversationOptions {
   conversationId: string;
+  /** The conversation did not exist when the screen opened. */
+  isNew: boolean;
   initialPrompt?: string;
   eventId?: string;
 }
 
-export function useConversation({ conversationId, initialPrompt, eventId }: ConversationOptions) {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+export function useConversation({
+  conversationId,
+  isNew,
+  initialPrompt,
+  eventId,
+}: ConversationOptions) {
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, conversationId);
   const { data: conversation } = useGetConversationQuery(conversationId);
   const { data: exchanges, isError, refetch } = useListExchangesQuery({ conversationId, limit });
-  const [queueMessage] = useSendMessageMutation();
+  const [queueMessage, { isError: hasSendFailed }] = useSendMessageMutation();
   const hasSentInitialPrompt = useRef(false);
+  const [hasStarted, setHasStarted] = useState(!isNew);
+  if (conversation && !hasStarted) setHasStarted(true);
 
   /** Resolves to false if the message could not be stored on the device. */
   const sendMessage = useCallback(
@@ -40,10 +50,13 @@ export function useConversation({ conversationId, initialPrompt, eventId }: Conv
     /** Null before the first message and after a deletion; undefined while loading. */
     conversation,
     exchanges,
+    /** The user has yet to write the first message. */
+    isBlank: !hasStarted && (!initialPrompt || hasSendFailed),
+    isDeleted: hasStarted && conversation === null,
     hasFailed: isError,
     reload: () => void refetch(),
     loadEarlier: () => {
-      if (exchanges?.length === limit) setLimit(limit + PAGE_SIZE);
+      if (exchanges?.length === limit) addPage();
     },
     sendMessage,
   };

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
+import { usePageLimit } from '@/hooks/usePageLimit';
 import { useListConversationsQuery } from '@/store/chatApi';
 
 const PAGE_SIZE = 30;
 
 export function useConversationList() {
   const [searchText, setSearchText] = useState('');
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, searchText);
   const {
     data: conversations,
     isError,
@@ -18,12 +19,9 @@ export function useConversationList() {
     hasFailed: isError,
     reload: () => void refetch(),
     loadMore: () => {
-      if (conversations?.length === limit) setLimit(limit + PAGE_SIZE);
+      if (conversations?.length === limit) addPage();
     },
     searchText,
-    changeSearchText: (text: string) => {
-      setSearchText(text);
-      setLimit(PAGE_SIZE);
-    },
+    changeSearchText: setSearchText,
   };
 }

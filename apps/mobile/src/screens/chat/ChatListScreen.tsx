@@ -11,7 +11,7 @@ import {
   Screen,
   SearchField,
 } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useConversationList } from '@/hooks/chat/useConversationList';
 import { useProfile } from '@/hooks/useAccount';

@@ -5,6 +5,7 @@ import { openReply, renderConversation } from '@test/renderAssistantScreen';
 import { type TestApp, startTestApp } from '@test/testApp';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { listOutboxWrites } from '@/database/outbox';
 import type { ServerChanges } from '@/types/feed';
 
 async function openNewChat(records: ServerChanges = {}) {
@@ -38,6 +39,26 @@ it('sends a starter prompt with one tap', async () => {
 
   await screen.findByText('Noted.');
   expect(listSentBodies(app)).toMatchObject([{ content: 'Draft a status update' }]);
+});
+
+it('sends a starter prompt once after a double tap', async () => {
+  const { app } = await openNewChat();
+  act(() => app.platform.setOnline(false));
+  const prompt = await screen.findByRole('button', { name: 'Draft a status update' });
+
+  fireEvent.press(prompt);
+  fireEvent.press(prompt);
+
+  await screen.findAllByText('Sends when you’re online');
+  expect(await listOutboxWrites(app.getSession().database.reader)).toHaveLength(1);
+});
+
+it('hides the starter prompts once the user has typed', async () => {
+  await openNewChat();
+
+  await act(async () => typeMessage('Half a thought'));
+
+  expect(screen.queryByRole('button', { name: 'Draft a status update' })).toBeNull();
 });
 
 it('sends the initial prompt once, with its meeting', async () => {
@@ -134,6 +155,17 @@ it('keeps a rejected message on screen, with Retry', async () => {
   expect(await screen.findByText('Noted.')).toBeOnTheScreen();
 });
 
+it('shows a message as waiting while an earlier one is rejected', async () => {
+  const { app } = await openNewChat();
+  app.server.respondTo(SEND_ROUTE, buildErrorResponse(422, 'validation_failed'));
+  await sendMessage('First');
+  await screen.findByText('This message wasn’t sent.');
+
+  await sendMessage('Second');
+
+  expect(await screen.findByText('Waiting for an earlier message')).toBeOnTheScreen();
+});
+
 it.each([
   ['model_timeout', /took too long/],
   ['model_rate_limited', /is busy/],
@@ -185,6 +217,18 @@ it('says so when another device deletes the conversation', async () => {
   await act(() =>
     app.receive({ deletions: [{ resource: 'conversations', id: 'conversation-1', version: 2 }] }),
   );
+
+  expect(await screen.findByText('This conversation was deleted')).toBeOnTheScreen();
+});
+
+it('says so when a conversation that began with an initial prompt is deleted', async () => {
+  const app = await startTestApp();
+  app.server.respondTo(SEND_ROUTE, answerMessage);
+  await renderConversation(app, { initialPrompt: 'Plan my day' });
+  await screen.findByText('Noted.');
+  const [, , id = ''] = app.server.findRequests(SEND_ROUTE)[0]?.route.split('/') ?? [];
+
+  await act(() => app.receive({ deletions: [{ resource: 'conversations', id, version: 101 }] }));
 
   expect(await screen.findByText('This conversation was deleted')).toBeOnTheScreen();
 });

@@ -13,9 +13,9 @@ import {
   SearchField,
 } from '@/components/common';
 import { PromptDialog } from '@/components/forms';
-import { CacheFallback } from '@/components/mail/CacheFallback';
 import { MemoryBuildingRow } from '@/components/memories/MemoryBuildingRow';
 import { MemoryCard } from '@/components/memories/MemoryCard';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { MAX_FACT_LENGTH, MAX_MEMORY_COUNT } from '@/constants/assistant';
 import { spacing } from '@/constants/layout';
 import { useMemories, useMemoryCount } from '@/hooks/memories/useMemories';

@@ -1,4 +1,4 @@
-import type { ReplyActivity } from '@/types/chat';
+import type { MessageWriteStatus, ReplyActivity } from '@/types/chat';
 import type { ChatMessage } from '@/types/feed';
 
 const ONGOING_ACTIVITY_LABELS: Record<ReplyActivity, string> = {
@@ -18,6 +18,16 @@ const FAILURE_MESSAGES: Record<string, string> = {
   model_output_truncated: 'The reply was cut off.',
   reply_interrupted: 'The reply was interrupted.',
 };
+
+/** Why a message has not been sent, or null if nothing prevents it. */
+export function formatQueuedMessage(
+  status: MessageWriteStatus | undefined,
+  isOnline: boolean,
+): string | null {
+  if (!isOnline) return 'Sends when you’re online';
+  if (status === 'delayed') return 'Not sent yet. Trying again…';
+  return status === 'blocked' ? 'Waiting for an earlier message' : null;
+}
 
 export function formatOngoingActivity(activities: ReplyActivity[], hasText: boolean): string {
   if (hasText) return 'Writing…';

@@ -4,9 +4,15 @@ import { ListGroup, ListRow, Logo, Text } from '@/components/common';
 import { STARTER_PROMPTS } from '@/constants/assistant';
 import { spacing } from '@/constants/layout';
 
-export function StarterPrompts({ onSelect }: { onSelect: (prompt: string) => void }) {
+interface NewChatIntroductionProps {
+  showsPrompts: boolean;
+  onSelectPrompt: (prompt: string) => void;
+}
+
+export function NewChatIntroduction({ showsPrompts, onSelectPrompt }: NewChatIntroductionProps) {
   return (
     <ScrollView
+      tabIndex={0}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
@@ -20,11 +26,13 @@ export function StarterPrompts({ onSelect }: { onSelect: (prompt: string) => voi
           Ask about your mail, meetings and notes. Nothing is sent or changed until you tap.
         </Text>
       </View>
-      <ListGroup>
-        {STARTER_PROMPTS.map(({ text, icon }) => (
-          <ListRow key={text} title={text} icon={icon} onPress={() => onSelect(text)} />
-        ))}
-      </ListGroup>
+      {showsPrompts && (
+        <ListGroup>
+          {STARTER_PROMPTS.map(({ text, icon }) => (
+            <ListRow key={text} title={text} icon={icon} onPress={() => onSelectPrompt(text)} />
+          ))}
+        </ListGroup>
+      )}
     </ScrollView>
   );
 }
