@@ -92,7 +92,7 @@ export default defineConfig([
   {
     // Playwright names the callback that yields a fixture `use`, which is not React's hook, and
     // requires a destructuring pattern even for a fixture without dependencies.
-    files: ['apps/mobile/e2e/**'],
+    files: ['apps/mobile/e2e/**', 'apps/mobile/benchmarks/**'],
     rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' },
   },
   {

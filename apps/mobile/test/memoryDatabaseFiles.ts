@@ -5,6 +5,7 @@ import type { DatabaseFiles } from '@/platform/databaseConnection';
 
 export interface MemoryDatabaseFiles extends DatabaseFiles {
   listFileNames(): string[];
+  exportFile(fileName: string): Uint8Array;
 }
 
 /** Real SQLite in memory. A file outlives its connection, so a test can restart the app. */
@@ -27,5 +28,6 @@ export function createMemoryDatabaseFiles(): MemoryDatabaseFiles {
       return Promise.resolve();
     },
     listFileNames: () => [...files.keys()],
+    exportFile: (fileName) => files.get(fileName)?.export() ?? new Uint8Array(),
   };
 }
