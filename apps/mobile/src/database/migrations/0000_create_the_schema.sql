@@ -152,6 +152,7 @@ CREATE TABLE `server_records` (
 );
 --> statement-breakpoint
 CREATE INDEX `server_records_by_version` ON `server_records` (`version`);--> statement-breakpoint
+CREATE INDEX `server_records_deleted` ON `server_records` (`resource`) WHERE record is null;--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`key` text PRIMARY KEY NOT NULL,
 	`value` text
