@@ -233,6 +233,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "version", "resource", "id", name=op.f("pk_deletions")),
     )
     op.create_index(op.f("ix_deletions_deleted_at"), "deletions", ["deleted_at"], unique=False)
+    op.create_index(op.f("ix_deletions_user_id_id"), "deletions", ["user_id", "id"], unique=False)
     op.create_table(
         "drafts",
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -267,6 +268,7 @@ def upgrade() -> None:
             "failure",
             sa.Enum(
                 "attachment_missing",
+                "cloud_link_not_forwarded",
                 "mail_not_connected",
                 "mailbox_full",
                 "not_permitted",
@@ -849,6 +851,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_drafts_user_id_internet_message_id"), table_name="drafts")
     op.drop_index("ix_drafts_due", table_name="drafts", postgresql_where=sa.text("due_at IS NOT NULL"))
     op.drop_table("drafts")
+    op.drop_index(op.f("ix_deletions_user_id_id"), table_name="deletions")
     op.drop_index(op.f("ix_deletions_deleted_at"), table_name="deletions")
     op.drop_table("deletions")
     op.drop_table("deleted_facts")
