@@ -16,6 +16,7 @@ import {
 import { expect, openTab, test } from './support/fixtures';
 import { swipeRow } from './support/gestures';
 import { pressButton } from './support/inbox';
+import { listServerNotes } from './support/notes';
 
 const LONG_TEXT = Array.from({ length: 40 }, (_, index) => `Paragraph ${index + 1}.`).join('\n\n');
 
@@ -138,7 +139,6 @@ test('a note saved from a reply survives the deletion of its conversation', asyn
   openApp,
   member,
 }) => {
-  const listNotes = async () => (await member.getJson<{ items: object[] }>('/notes')).items;
   await openApp();
   await startChat(page, 'Good morning');
   await pressButton(page, 'Save as note');
@@ -148,7 +148,9 @@ test('a note saved from a reply survives the deletion of its conversation', asyn
   await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
 
   await expect(page.getByText('Start your first conversation')).toBeVisible();
-  await expect.poll(listNotes).toMatchObject([{ title: 'Good morning', conversationId: null }]);
+  await expect
+    .poll(() => listServerNotes(member))
+    .toMatchObject([{ title: 'Good morning', conversationId: null }]);
 });
 
 test('the list follows a reply while the reader is at the end', async ({

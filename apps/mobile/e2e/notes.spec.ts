@@ -1,13 +1,7 @@
+import { postMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { pressButton } from './support/inbox';
-import {
-  createConversation,
-  getNoteBody,
-  getNoteCard,
-  listServerNotes,
-  putNote,
-  writeNote,
-} from './support/notes';
+import { getNoteBody, getNoteCard, listServerNotes, putNote, writeNote } from './support/notes';
 
 const PLAN = { title: 'Rollout plan', bodyHtml: '<p>Phase one covers two floors.</p>' };
 
@@ -106,6 +100,21 @@ test('a note from another device appears without a refresh', async ({ page, memb
   await expect(getNoteCard(page, PLAN.title)).toBeVisible();
 });
 
+test('an open note shows the edit of another device', async ({ page, member, openApp }) => {
+  const note = await putNote(member, PLAN);
+  await openApp('/notes');
+  await getNoteCard(page, PLAN.title).click();
+  await expect(getNoteBody(page)).toContainText('Phase one');
+
+  await putNote(
+    member,
+    { ...PLAN, bodyHtml: 'From the tablet', baseVersion: note.version },
+    note.id,
+  );
+
+  await expect(getNoteBody(page)).toHaveText('From the tablet');
+});
+
 test('a deleted note leaves the server after the undo window', async ({
   page,
   member,
@@ -136,7 +145,7 @@ test('a note started under a conversation filter is linked to it', async ({
   member,
   openApp,
 }) => {
-  const conversationId = await createConversation(member, 'Lisbon status update');
+  const conversationId = await postMessage(member, 'Lisbon status update');
   await putNote(member, { ...PLAN, conversationId });
   await openApp('/notes');
   await page.getByRole('radio', { name: 'Lisbon status update' }).click();

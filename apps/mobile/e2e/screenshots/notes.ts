@@ -1,7 +1,8 @@
+import { postMessage } from '../support/chat';
 import { longPress } from '../support/gestures';
 import { pressButton } from '../support/inbox';
 import type { Member } from '../support/member';
-import { createConversation, getNoteBody, getNoteCard, putNote, writeNote } from '../support/notes';
+import { getNoteBody, getNoteCard, putNote, writeNote } from '../support/notes';
 import { stallRequests } from '../support/requests';
 import { expect, scene } from '../support/screenshots';
 
@@ -15,8 +16,8 @@ const LONG_TITLE =
   'Questions for the vendor review about pricing, support hours and the renewal terms';
 
 async function seedNotes(member: Member) {
-  const hiringId = await createConversation(member, 'Q1 hiring plan');
-  const lisbonId = await createConversation(member, 'Lisbon status update');
+  const hiringId = await postMessage(member, 'Q1 hiring plan');
+  const lisbonId = await postMessage(member, 'Lisbon status update');
   await putNote(member, {
     title: 'Offsite ideas',
     bodyHtml: '<p>Half day, close to the office.</p>',
@@ -81,13 +82,14 @@ scene('notes: list', async ({ page, member, network, openApp, capture }) => {
   await capture('notes-no-results');
 });
 
-scene('notes: editor', async ({ page, member, openApp, capture }) => {
+scene('notes: editor', async ({ page, member, network, openApp, capture }) => {
   const note = await seedNotes(member);
   await openApp('/notes');
   await getNoteCard(page, PLAN.title).click();
   await expect(getNoteBody(page)).toBeVisible();
   await capture('note-editor');
 
+  await network.setOffline(true);
   await putNote(
     member,
     { ...PLAN, title: 'Rollout plan, revised', baseVersion: note.version },
@@ -95,6 +97,10 @@ scene('notes: editor', async ({ page, member, openApp, capture }) => {
   );
   await getNoteBody(page).press('End');
   await page.keyboard.type(' ');
+  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await capture('note-editor-offline');
+
+  await network.setOffline(false);
   await expect(page.getByText('saved as a copy')).toBeVisible();
   await capture('note-editor-conflict');
 
@@ -102,8 +108,19 @@ scene('notes: editor', async ({ page, member, openApp, capture }) => {
   await capture('notes-conflict');
 });
 
+scene('notes: deleted on another device', async ({ page, member, openApp, capture }) => {
+  const note = await putNote(member, PLAN);
+  await openApp('/notes');
+  await getNoteCard(page, PLAN.title).click();
+  await expect(getNoteBody(page)).toBeVisible();
+
+  await member.api.delete(`/notes/${note.id}?baseVersion=${note.version}`);
+  await expect(page.getByText('Note not found')).toBeVisible();
+  await capture('note-editor-not-found');
+});
+
 scene('notes: long content', async ({ page, member, openApp, capture }) => {
-  const conversationId = await createConversation(member, LONG_TITLE);
+  const conversationId = await postMessage(member, LONG_TITLE);
   const bodyHtml = `<p>https://example.com/${'renewal'.repeat(20)}</p>${PLAN.bodyHtml.repeat(20)}`;
   await putNote(member, { title: LONG_TITLE, bodyHtml, conversationId });
   await openApp('/notes');

@@ -23,14 +23,6 @@ export async function listServerNotes(member: Member): Promise<Note[]> {
   return (await member.getJson<{ items: Note[] }>('/notes')).items;
 }
 
-/** Returns the id of a new conversation, which takes its title from its first message. */
-export async function createConversation(member: Member, title: string): Promise<string> {
-  const conversationId = randomUUID();
-  const data = { id: randomUUID(), content: title };
-  await expect(await member.api.post(`/chats/${conversationId}/messages`, { data })).toBeOK();
-  return conversationId;
-}
-
 export function getNoteCard(page: Page, title: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${title},`) });
 }

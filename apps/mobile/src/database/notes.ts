@@ -9,6 +9,7 @@ import { defineCachedTable } from './cachedTable';
 import type { Reader } from './localDatabase';
 import { conversations } from './schema/assistant';
 import { notes } from './schema/notes';
+import { containsTerm } from './searchConditions';
 
 const SNIPPET_LENGTH = 200;
 
@@ -57,7 +58,7 @@ export function listNoteRows(
     .where(
       and(
         conversationId ? eq(notes.conversationId, conversationId) : undefined,
-        ...splitSearchTerms(searchText).map((term) => sql`instr(${notes.searchText}, ${term}) > 0`),
+        ...splitSearchTerms(searchText).map((term) => containsTerm(notes.searchText, term)),
       ),
     )
     .orderBy(desc(notes.updatedAt), desc(notes.id))

@@ -7,7 +7,7 @@ import type {
 } from 'react-native';
 
 /** Two lines of text stay visible below the caret. */
-const CARET_MARGIN = 72;
+const CARET_MARGIN = 48;
 
 /**
  * Keeps the caret of a rich text editor in view while it moves or the keyboard opens; a scroll view

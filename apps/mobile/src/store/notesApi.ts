@@ -1,4 +1,4 @@
-import type { Transaction } from '@/database/localDatabase';
+import type { Reader, Transaction } from '@/database/localDatabase';
 import { getCurrentEdit } from '@/database/noteEdits';
 import {
   countNotes,
@@ -21,7 +21,14 @@ import {
 } from '@/sync/noteWrites';
 import { resolveConflictOperation } from '@/sync/operations/notes';
 import { enqueueWrite } from '@/sync/outbox';
-import type { NoteContent, NoteEdit, NoteFilter, NoteLink, NoteSummary } from '@/types/notes';
+import type {
+  EditedNote,
+  NoteContent,
+  NoteEdit,
+  NoteFilter,
+  NoteLink,
+  NoteSummary,
+} from '@/types/notes';
 import { truncateNoteTitle } from '@/utils/notes';
 
 import { createLocalQuery, localApi, withTransaction } from './baseApi';
@@ -46,6 +53,14 @@ async function createNote(transaction: Transaction, { id, ...fields }: NewNote):
   return edit.noteId;
 }
 
+async function getEditedNote(reader: Reader, edit: NoteEdit): Promise<EditedNote | null> {
+  const { noteId } = await getCurrentEdit(reader, edit);
+  const row = await getNoteRow(reader, noteId);
+  const note = await getNote(reader, noteId);
+  const [summary] = await addSyncStates(reader, row ? [row] : []);
+  return summary && note ? { ...summary, bodyHtml: note.bodyHtml } : null;
+}
+
 export const notesApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     listNotes: build.query<NoteSummary[], NoteFilter>(
@@ -59,12 +74,8 @@ export const notesApi = localApi.injectEndpoints({
         links: await listNoteLinks(reader, MAX_FILTER_LINK_COUNT),
       })),
     ),
-    getEditedNote: build.query<NoteSummary | null, NoteEdit>(
-      createLocalQuery([notes, noteEdits, conversations, outbox], async (reader, edit) => {
-        const row = await getNoteRow(reader, (await getCurrentEdit(reader, edit)).noteId);
-        const [summary = null] = await addSyncStates(reader, row ? [row] : []);
-        return summary;
-      }),
+    getEditedNote: build.query(
+      createLocalQuery([notes, noteEdits, conversations, outbox], getEditedNote),
     ),
     // A mutation, because the editor must keep the text that it loaded while the note changes.
     openNote: build.mutation<OpenedNote | null, { noteId?: string; conversationId?: string }>({

@@ -30,6 +30,10 @@ export interface NoteSummary {
   syncState: NoteSyncState;
 }
 
+export interface EditedNote extends NoteSummary {
+  bodyHtml: string;
+}
+
 export interface NoteFilter {
   searchText?: string;
   conversationId?: string;

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip, IconButton, TextInput } from '@/components/common';
-import { LengthNotice } from '@/components/forms/LengthNotice';
+import { LengthNotice } from '@/components/forms';
 import { MAX_MESSAGE_LENGTH } from '@/constants/assistant';
 import { radii, shadows, spacing } from '@/constants/layout';
 import { useComposerText } from '@/hooks/chat/useComposerText';

@@ -75,23 +75,17 @@ export const MemoryCard = memo(function MemoryCard({
 });
 
 const styles = StyleSheet.create({
-  card: { paddingLeft: spacing.lg, paddingBottom: spacing.md },
-  factRow: { flexDirection: 'row', paddingRight: 2 },
-  fact: { flex: 1, paddingVertical: spacing.md },
-  // Overlaps the empty lower edge of the buttons, whose targets are taller than a line.
+  card: { paddingLeft: spacing.lg },
+  // The buttons' targets overlap `details`, and must take precedence over the link's hit slop.
+  factRow: { flexDirection: 'row', zIndex: 1, paddingRight: 2, pointerEvents: 'box-none' },
+  fact: { flex: 1, marginVertical: spacing.md },
   details: {
     gap: spacing.xs,
     marginTop: -spacing.sm,
     paddingRight: spacing.lg,
-    pointerEvents: 'box-none',
+    paddingBottom: spacing.md,
   },
-  source: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    alignSelf: 'flex-start',
-    maxWidth: '100%',
-    gap: spacing.xs,
-  },
+  source: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },
 });

@@ -23,6 +23,7 @@ const MIN_BODY_HEIGHT = 200;
 interface NoteEditorProps {
   openedNote: OpenedNote;
   isNew: boolean;
+  onOutdated: () => void;
 }
 
 function formatStatus(note: NoteSummary | null | undefined, hasUnsavedText: boolean) {
@@ -31,9 +32,9 @@ function formatStatus(note: NoteSummary | null | undefined, hasUnsavedText: bool
   return `${SYNC_STATE_LABELS[note.syncState]} · ${formatDayLabel(new Date(note.updatedAt))}`;
 }
 
-export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
+export function NoteEditor({ openedNote, isNew, onOutdated }: NoteEditorProps) {
   const navigation = useRootNavigation();
-  const editor = useNoteEditor(openedNote);
+  const editor = useNoteEditor(openedNote, onOutdated);
   const { scrollViewProps, onEditorLayout, onCaretMove, onEditorBlur } = useCaretScroll();
   const bodyRef = useRef<RichTextEditorHandle>(null);
   const [activeFormats, setActiveFormats] = useState<RichTextFormat[]>([]);
@@ -80,7 +81,7 @@ export function NoteEditor({ openedNote, isNew }: NoteEditorProps) {
         <Banner
           tone="primary"
           icon="copy-outline"
-          message="The original changed on another device, so this text was saved as a copy."
+          message="Also changed on another device, so this was saved as a copy."
           action={{ label: 'Keep', onPress: editor.keepConflictCopy }}
         />
       )}

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text, TextInput } from '@/components/common';
-import { CharacterCounter } from '@/components/forms';
-import { MIN_TARGET_SIZE, spacing } from '@/constants/layout';
+import { TextInput } from '@/components/common';
+import { LengthNotice } from '@/components/forms';
+import { MIN_TARGET_SIZE } from '@/constants/layout';
 import { MAX_NOTE_TITLE_LENGTH } from '@/utils/notes';
 import { countCharacters } from '@/utils/text';
 
@@ -40,12 +40,13 @@ export function NoteTitleField({
         style={styles.input}
       />
       {countCharacters(value) > COUNTER_THRESHOLD && (
-        <View style={styles.limit}>
-          <Text role="alert" variant="caption" color="errorText" style={styles.error}>
-            {isTooLong ? `Shorten the title to ${MAX_NOTE_TITLE_LENGTH} characters.` : ''}
-          </Text>
-          <CharacterCounter text={value.trim()} maxLength={MAX_NOTE_TITLE_LENGTH} />
-        </View>
+        <LengthNotice
+          text={value.trim()}
+          maxLength={MAX_NOTE_TITLE_LENGTH}
+          error={
+            isTooLong ? `Shorten the title to ${MAX_NOTE_TITLE_LENGTH} characters.` : undefined
+          }
+        />
       )}
     </View>
   );
@@ -53,6 +54,4 @@ export function NoteTitleField({
 
 const styles = StyleSheet.create({
   input: { minHeight: MIN_TARGET_SIZE, paddingTop: 7, paddingBottom: 7 },
-  limit: { flexDirection: 'row', gap: spacing.md },
-  error: { flex: 1 },
 });

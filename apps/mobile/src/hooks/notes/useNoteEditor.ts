@@ -2,34 +2,31 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import {
   useGetEditedNoteQuery,
-  useOpenNoteMutation,
   useResolveNoteConflictMutation,
   useSaveNoteMutation,
 } from '@/store/notesApi';
 import type { OpenedNote } from '@/sync/noteWrites';
-import type { NoteContent } from '@/types/notes';
+import type { EditedNote, NoteContent } from '@/types/notes';
 import { MAX_NOTE_TITLE_LENGTH } from '@/utils/notes';
 import { countCharacters } from '@/utils/text';
 
 import { useAutosave } from '../useAutosave';
 import { useDeleteNote } from './useDeleteNote';
 
-/** `openedNote` is undefined while loading, and null if the note does not exist. */
-export function useOpenedNote(noteId: string | undefined, conversationId: string | undefined) {
-  const [openNote, { data: openedNote, isError }] = useOpenNoteMutation();
-  const load = useCallback(
-    () => void openNote({ noteId, conversationId }),
-    [openNote, noteId, conversationId],
-  );
-  useEffect(load, [load]);
-
-  return { openedNote, hasFailed: isError, reload: load };
+/** Whether another device has changed or deleted the note since it was opened. */
+function isSuperseded({ edit, content }: OpenedNote, note: EditedNote | null | undefined): boolean {
+  if (note === null) return edit.baseVersion > 0;
+  if (note?.id !== edit.noteId || note.syncState !== 'synced') return false;
+  return note.title !== content.title || note.bodyHtml !== content.bodyHtml;
 }
 
-export function useNoteEditor({ edit, content: initialContent }: OpenedNote) {
+/** Calls `onOutdated` only before the user's first change. Later, a save makes a conflict copy. */
+export function useNoteEditor(openedNote: OpenedNote, onOutdated: () => void) {
+  const { edit, content: initialContent } = openedNote;
   const content = useRef(initialContent);
   const [title, setTitle] = useState(initialContent.title);
   const [hasUnsavedText, setHasUnsavedText] = useState(false);
+  const isTouched = useRef(false);
   const { data: note } = useGetEditedNoteQuery(edit);
   const [saveNote] = useSaveNoteMutation();
   const [resolveConflict] = useResolveNoteConflictMutation();
@@ -44,7 +41,13 @@ export function useNoteEditor({ edit, content: initialContent }: OpenedNote) {
   );
   const scheduleSave = useAutosave(save);
 
+  const isOutdated = isSuperseded(openedNote, note);
+  useEffect(() => {
+    if (isOutdated && !isTouched.current) onOutdated();
+  }, [isOutdated, onOutdated]);
+
   function updateContent(fields: Partial<NoteContent>): void {
+    isTouched.current = true;
     content.current = { ...content.current, ...fields };
     setHasUnsavedText(true);
     scheduleSave(content.current);
@@ -66,6 +69,7 @@ export function useNoteEditor({ edit, content: initialContent }: OpenedNote) {
       if (note) void resolveConflict(note.id);
     },
     deleteNote: () => {
+      isTouched.current = true;
       // Undo must bring back the latest text.
       scheduleSave.flush();
       return deleteNote({ edit });

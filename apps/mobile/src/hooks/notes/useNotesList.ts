@@ -2,18 +2,20 @@ import { useState } from 'react';
 
 import { useGetNotesOverviewQuery, useListNotesQuery } from '@/store/notesApi';
 
+import { usePageLimit } from '../usePageLimit';
+
 const PAGE_SIZE = 30;
 const MAX_LINKED_NOTE_COUNT = 100;
 
 export function useNotesList() {
   const [searchText, setSearchText] = useState('');
   const [selectedId, setSelectedId] = useState<string>();
-  const [limit, setLimit] = useState(PAGE_SIZE);
 
   const { data: overview } = useGetNotesOverviewQuery();
   const links = overview?.links ?? [];
   // The selected conversation can lose its last note, or be deleted.
   const conversationId = links.find((link) => link.id === selectedId)?.id;
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, `${conversationId}:${searchText}`);
   const {
     data: notes,
     isError,
@@ -27,18 +29,12 @@ export function useNotesList() {
     hasFailed: isError,
     reload: () => void refetch(),
     loadMore: () => {
-      if (notes?.length === limit) setLimit(limit + PAGE_SIZE);
+      if (notes?.length === limit) addPage();
     },
     searchText,
-    changeSearchText: (text: string) => {
-      setSearchText(text);
-      setLimit(PAGE_SIZE);
-    },
+    changeSearchText: setSearchText,
     conversationId,
-    selectConversation: (id: string | undefined) => {
-      setSelectedId(id);
-      setLimit(PAGE_SIZE);
-    },
+    selectConversation: setSelectedId,
   };
 }
 

@@ -147,6 +147,43 @@ it('still saves the body while the title is over the limit', async () => {
   });
 });
 
+it('loads the edit of another device while the user has typed nothing', async () => {
+  const app = await openEditor('note-1');
+
+  await act(() => app.receive({ notes: [buildNote({ version: 2, bodyHtml: 'From the tablet' })] }));
+
+  expect(await screen.findByDisplayValue('From the tablet')).toBeOnTheScreen();
+});
+
+it('bases the next save on the edit that it loaded from another device', async () => {
+  const app = await openEditor('note-1');
+  await act(() => app.receive({ notes: [buildNote({ version: 2, bodyHtml: 'From the tablet' })] }));
+  await screen.findByDisplayValue('From the tablet');
+  typeBody('From both');
+
+  await advanceTime(1_000);
+
+  expect(app.server.findRequests(/^PUT/)[0]?.body).toMatchObject({ baseVersion: 2 });
+});
+
+it('keeps typed text when another device edits the note', async () => {
+  const app = await openEditor('note-1');
+  typeBody('Still typing');
+
+  await act(() => app.receive({ notes: [buildNote({ version: 2, bodyHtml: 'From the tablet' })] }));
+  await advanceTime(500);
+
+  expect(screen.getByLabelText('Note text')).toHaveDisplayValue('Still typing');
+});
+
+it('says when another device deletes a note that the user has not changed', async () => {
+  const app = await openEditor('note-1');
+
+  await act(() => app.receive({ deletions: [{ resource: 'notes', id: 'note-1', version: 2 }] }));
+
+  expect(await screen.findByText('Note not found')).toBeOnTheScreen();
+});
+
 it('keeps the editor open when another device deletes the note', async () => {
   const app = await openEditor('note-1');
   typeBody('Still typing');

@@ -10,15 +10,23 @@ import {
 } from '@/components/common';
 import { NoteEditor } from '@/components/notes/NoteEditor';
 import { spacing } from '@/constants/layout';
-import { useOpenedNote } from '@/hooks/notes/useNoteEditor';
+import { useOpenedNote } from '@/hooks/notes/useOpenedNote';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function NoteEditorScreen({ navigation, route }: RootScreenProps<'NoteEditor'>) {
   const { noteId, conversationId } = route.params ?? {};
   const { openedNote, hasFailed, reload } = useOpenedNote(noteId, conversationId);
 
-  if (openedNote)
-    return <NoteEditor key={openedNote.edit.id} openedNote={openedNote} isNew={!noteId} />;
+  if (openedNote) {
+    return (
+      <NoteEditor
+        key={openedNote.edit.id}
+        openedNote={openedNote}
+        isNew={!noteId}
+        onOutdated={reload}
+      />
+    );
+  }
 
   function renderContent() {
     if (hasFailed) return <ErrorState onRetry={reload} />;

@@ -13,7 +13,7 @@ import {
 } from '@/components/common';
 import { ConversationFilter } from '@/components/notes/ConversationFilter';
 import { NoteCard } from '@/components/notes/NoteCard';
-import { CacheFallback } from '@/components/mail/CacheFallback';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useDeleteNote } from '@/hooks/notes/useDeleteNote';
 import { useNotesList } from '@/hooks/notes/useNotesList';
