@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 
+from app.config.garbage_collection import freeze_startup_objects
 from app.context import AppContext, close_context
 from app.routes import (
     ai_drafts,
@@ -59,7 +60,8 @@ ROUTE_MODULES = (
 
 
 @asynccontextmanager
-async def lifespan(api: FastAPI) -> AsyncIterator[None]:
+async def manage_lifespan(api: FastAPI) -> AsyncIterator[None]:
+    freeze_startup_objects()
     context: AppContext = api.state.context
     listener_task = asyncio.create_task(context.events.forward_notifications())
     yield
@@ -73,7 +75,7 @@ def create_routed_api() -> FastAPI:
     api = FastAPI(
         title="Clearday API",
         version="1.0.0",
-        lifespan=lifespan,
+        lifespan=manage_lifespan,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
         generate_unique_id_function=lambda route: route.name,
         openapi_url=None,

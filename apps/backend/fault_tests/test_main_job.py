@@ -32,7 +32,9 @@ async def test_first_admin_answers_triaged_mail_with_an_ai_draft(deployment, pro
     (await deployment.run_python("-m", "app.cli", "create-organization", *options)).check_returncode()
     await wait_until(lambda: any(ADMIN_EMAIL in mail.recipients for mail in providers.fakes.relay_deliveries))
     admin = await sign_in_member(ADMIN_EMAIL)
-    question = admin.mailbox.deliver(subject=PRIVATE_WORD, text=f"Can you approve the {PRIVATE_WORD} budget?")
+    question = admin.mailbox.deliver_message(
+        subject=PRIVATE_WORD, text=f"Can you approve the {PRIVATE_WORD} budget?"
+    )
 
     await admin.connect_mailbox()
     [email] = await admin.wait_for_rows("emails", lambda email: "approve" in email["triageReason"])

@@ -16,7 +16,7 @@ async def member(create_member):
     first_message = member.receive_update()
     # One thread, so that triage needs few model calls.
     for _ in range(EMAIL_COUNT - 1):
-        member.mailbox.deliver(in_reply_to=first_message.id)
+        member.mailbox.deliver_message(in_reply_to=first_message.id)
     return member
 
 

@@ -25,6 +25,8 @@ def select_relevant_memories(
     memories: Sequence[MemoryT], query: str, limit: int = MAX_RELEVANT_MEMORIES
 ) -> list[MemoryT]:
     """Return the memories that share a stem with `query`, best first. Ties keep their input order."""
+    if not memories:
+        return []
     documents = [_extract_fact_stems(memory.fact) for memory in memories]
     scores = _compute_bm25_scores(documents, set(extract_stems(query)))
     ranked_indexes = sorted(scores, key=lambda index: -scores[index])

@@ -121,14 +121,16 @@ class EntraClient:
     async def _fetch_metadata(self) -> ProviderMetadata:
         authority_url = self._settings.microsoft_authority_url
         try:
-            response = await self._get(f"{authority_url}/organizations/v2.0/.well-known/openid-configuration")
+            response = await self._fetch_url(
+                f"{authority_url}/organizations/v2.0/.well-known/openid-configuration"
+            )
             discovery = DiscoveryDocument.model_validate_json(response.content)
-            response = await self._get(discovery.jwks_uri)
+            response = await self._fetch_url(discovery.jwks_uri)
             return ProviderMetadata(discovery, KeySet.import_key_set(response.json()), get_utc_now())
         except (httpx.HTTPError, ValueError) as error:
             raise EntraUnavailableError from error
 
-    async def _get(self, url: str) -> httpx.Response:
+    async def _fetch_url(self, url: str) -> httpx.Response:
         response = await self._http_client.get(url, timeout=REQUEST_TIMEOUT_SECONDS)
         return response.raise_for_status()
 

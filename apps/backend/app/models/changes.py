@@ -1,6 +1,6 @@
 from datetime import datetime
 
-from sqlalchemy import BigInteger
+from sqlalchemy import BigInteger, Index
 from sqlmodel import Field
 
 from app.clock import get_utc_now
@@ -16,6 +16,7 @@ class ChangeCounter(UserOwnedRow, table=True):
 
 class Deletion(UserOwnedRow, table=True):
     __tablename__ = "deletions"
+    __table_args__ = (Index(None, "user_id", "id"),)
 
     version: int = Field(primary_key=True, sa_type=BigInteger)
     resource: FeedResource = Field(primary_key=True, sa_type=build_enum_type(FeedResource))

@@ -22,6 +22,7 @@ class DraftStatus(StrEnum):
 
 class SendFailure(StrEnum):
     ATTACHMENT_MISSING = "attachment_missing"
+    CLOUD_LINK_NOT_FORWARDED = "cloud_link_not_forwarded"
     MAIL_NOT_CONNECTED = "mail_not_connected"
     MAILBOX_FULL = "mailbox_full"
     NOT_PERMITTED = "not_permitted"

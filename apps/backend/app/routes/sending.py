@@ -15,7 +15,7 @@ router = APIRouter(tags=["sending"])
 @router.post("/mail/send")
 async def send_draft(context: Context, user: CurrentUser, request: DraftSend) -> DraftPublic:
     """Queues the draft. Its outcome arrives in the change feed, or by repeating this request."""
-    return DraftPublic.model_validate(await drafts.request_send(context, user.id, request))
+    return DraftPublic.model_validate(await drafts.request_send(context, user, request))
 
 
 @router.post("/drafts/{draft_id}/discard")

@@ -1,3 +1,5 @@
+from pydantic import Field
+
 from app.models.base import FeedResource
 from app.schemas.base import ResponseModel, SyncedResponse
 from app.schemas.conversations import ConversationPublic, MessagePublic
@@ -19,17 +21,17 @@ class DeletionPublic(SyncedResponse):
 class ChangePage(ResponseModel):
     """Apply the deletions first: a row in the same page was created again after its deletion."""
 
-    deletions: list[DeletionPublic] = []
-    profiles: list[ProfilePublic] = []
-    mail_connections: list[MailConnectionPublic] = []
-    emails: list[EmailItemPublic] = []
-    events: list[CalendarEventPublic] = []
-    drafts: list[DraftPublic] = []
-    sender_rules: list[SenderRulePublic] = []
-    thread_summaries: list[ThreadSummaryPublic] = []
-    conversations: list[ConversationPublic] = []
-    messages: list[MessagePublic] = []
-    notes: list[NotePublic] = []
-    memories: list[MemoryPublic] = []
+    deletions: list[DeletionPublic] = Field(default_factory=list)
+    profiles: list[ProfilePublic] = Field(default_factory=list)
+    mail_connections: list[MailConnectionPublic] = Field(default_factory=list)
+    emails: list[EmailItemPublic] = Field(default_factory=list)
+    events: list[CalendarEventPublic] = Field(default_factory=list)
+    drafts: list[DraftPublic] = Field(default_factory=list)
+    sender_rules: list[SenderRulePublic] = Field(default_factory=list)
+    thread_summaries: list[ThreadSummaryPublic] = Field(default_factory=list)
+    conversations: list[ConversationPublic] = Field(default_factory=list)
+    messages: list[MessagePublic] = Field(default_factory=list)
+    notes: list[NotePublic] = Field(default_factory=list)
+    memories: list[MemoryPublic] = Field(default_factory=list)
     next_cursor: str
     has_more: bool

@@ -22,6 +22,9 @@ def _normalize_address(text: str) -> str:
         )
     except ValueError as error:
         raise ValueError(f"{text!r} is not a valid email address: {error}") from error
+    if "=?" in validated_email.local_part:
+        # A header parser would decode it as an RFC 2047 encoded word, which gives another address.
+        raise ValueError(f"{text!r} is not a valid email address: it contains '=?'")
     return f"{validated_email.ascii_local_part}@{validated_email.ascii_domain}".lower()
 
 

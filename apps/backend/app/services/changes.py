@@ -143,6 +143,9 @@ async def get_change_page(context: AppContext, user_id: UUID, encoded_cursor: st
         counter = await session.get(ChangeCounter, user_id) or ChangeCounter(user_id=user_id, version=0)
         initial_version = counter.version if cursor.initial_version is None else cursor.initial_version
         _check_cursor_range(cursor, initial_version, counter)
+        if cursor.version > counter.version:
+            # The usual request: the device is up to date, so no table needs to be read.
+            return ChangePage(next_cursor=encode_cursor(cursor), has_more=False)
         connection = await session.connection()
         positions = (await connection.execute(POSITIONS_QUERY, {**parameters, "row_count": PAGE_SIZE})).all()
         rows_by_source = {}

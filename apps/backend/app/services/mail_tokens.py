@@ -59,7 +59,7 @@ ACCESS_TOKEN_CACHE_ADAPTER = TypeAdapter(AccessTokenCache)
 async def get_mail_access_token(
     context: AppContext, user_id: UUID, *, audience: TokenAudience = "graph", force_refresh: bool = False
 ) -> str:
-    """Raises `MailNotConnectedError`, `MailConnectionExpiredError`, or an `EntraError` worth retrying."""
+    """Raises `MailNotConnectedError`, `MailConnectionExpiredError`, or a retryable `EntraError`."""
     async with context.database.read() as session:
         connection = await session.get(MailConnection, user_id)
     if connection is None:

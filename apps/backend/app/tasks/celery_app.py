@@ -1,14 +1,17 @@
 """Carries jobs over Celery."""
 
 import asyncio
+import sys
 import time
 from collections.abc import Callable
 from functools import cache
 
 import structlog
+import uvloop
 from celery import Celery, current_task, signals
 from kombu.exceptions import OperationalError
 
+from app.config.garbage_collection import freeze_startup_objects
 from app.context import AppContext
 from app.jobs import JobArgument, JobFunction, JobQueue, JobQueueName, JobRequest
 from app.monitoring.backlog import ENQUEUE_TIME_HEADER
@@ -16,6 +19,8 @@ from app.tasks.registry import JOB_DEFINITIONS
 
 REQUEST_ID_HEADER = "request_id"
 BROKER_TIMEOUT_SECONDS = 5
+# While a thread parses mail, each socket call of the event loop waits this long. The default is 5 ms.
+THREAD_SWITCH_SECONDS = 0.0005
 
 logger = structlog.get_logger()
 
@@ -65,8 +70,10 @@ def create_celery_app(broker_url: str, build_context: Callable[[JobQueue], AppCo
 
     @cache
     def get_process_runtime() -> tuple[asyncio.Runner, AppContext]:
+        freeze_startup_objects()
+        sys.setswitchinterval(THREAD_SWITCH_SECONDS)
         # Pooled connections belong to one event loop, so the process keeps its loop between jobs.
-        return asyncio.Runner(), build_context(CeleryJobQueue(celery))
+        return asyncio.Runner(loop_factory=uvloop.new_event_loop), build_context(CeleryJobQueue(celery))
 
     def build_task(function: JobFunction) -> Callable[..., None]:
         def run_task(*arguments: JobArgument) -> None:

@@ -66,7 +66,7 @@ async def add_mime_message(
 async def add_composed_message(
     mailbox: Driver, fields: MessageFields, mail_folder_id: FolderQuery = "inbox"
 ) -> CreatedItem:
-    add_message = mailbox.add_sent if mail_folder_id == "sentitems" else mailbox.deliver
+    add_message = mailbox.add_sent if mail_folder_id == "sentitems" else mailbox.deliver_message
     return CreatedItem(id=add_message(**fields).id)
 
 
@@ -90,12 +90,12 @@ async def change_message(mailbox: Driver, message_id: MessageId, change: Message
     if change.is_read is not None:
         mailbox.mark_read(message_id, change.is_read)
     if change.mail_folder_id is not None:
-        mailbox.move(message_id, change.mail_folder_id)
+        mailbox.move_message(message_id, change.mail_folder_id)
 
 
 @router.post("/messages/{message_id}/reply")
 async def reply_to_message(mailbox: Driver, message_id: MessageId, reply: Reply) -> CreatedItem:
-    return CreatedItem(id=mailbox.reply(message_id, reply.text).id)
+    return CreatedItem(id=mailbox.reply_to_message(message_id, reply.text).id)
 
 
 @router.post("/events")

@@ -50,7 +50,7 @@ class MailboxDriver:
     def list_messages(self, mail_folder_id: MailFolderId = "inbox") -> list[Message]:
         return self._mailbox.list_messages(mail_folder_id)
 
-    def deliver(self, **fields: Unpack[MessageFields]) -> Message:
+    def deliver_message(self, **fields: Unpack[MessageFields]) -> Message:
         return self._add_composed("inbox", {"sender": DEFAULT_CORRESPONDENT, "to": [self._owner], **fields})
 
     def add_sent(self, **fields: Unpack[MessageFields]) -> Message:
@@ -63,27 +63,22 @@ class MailboxDriver:
     ) -> Message:
         return self._mailbox.add_message(convert_mime(raw_mime, mail_folder_id, received_at))
 
-    def reply(self, message_id: str, text: str = "Thanks, that works for me.") -> Message:
+    def reply_to_message(self, message_id: str, text: str = "Thanks, that works for me.") -> Message:
         parent = self.get_message(message_id)
         recipients = parent.reply_to or ([parent.sender] if parent.sender else [])
         to = [format_recipient(recipient) for recipient in recipients]
         return self.add_sent(in_reply_to=message_id, to=to, text=text)
 
-    def forward(self, message_id: str, to: str | list[str] = "colleague@partner.example") -> Message:
-        subject = f"FW: {self.get_message(message_id).subject or ''}"
-        recipients = [to] if isinstance(to, str) else to
-        return self.add_sent(in_reply_to=message_id, to=recipients, subject=subject, text="See below.")
-
     def mark_read(self, message_id: str, is_read: bool = True) -> None:
         self._mailbox.set_read_state(self.get_message(message_id), is_read)
 
-    def move(self, message_id: str, mail_folder_id: MailFolderId) -> None:
+    def move_message(self, message_id: str, mail_folder_id: MailFolderId) -> None:
         self._mailbox.move_message(self.get_message(message_id), mail_folder_id)
 
-    def delete(self, message_id: str) -> None:
-        self.move(message_id, "deleteditems")
+    def delete_message(self, message_id: str) -> None:
+        self.move_message(message_id, "deleteditems")
 
-    def purge(self, message_id: str) -> None:
+    def purge_message(self, message_id: str) -> None:
         self._mailbox.purge_message(self.get_message(message_id))
 
     def add_event(self, **fields: Unpack[EventFields]) -> Event:

@@ -20,17 +20,17 @@ class Hold:
         return await wait_until(lambda: self.connection)
 
     def release(self):
-        self._finish(continues=True)
+        self._finish_hold(continues=True)
 
     def drop(self):
         """The provider does nothing more with the paused call."""
-        self._finish(continues=False)
+        self._finish_hold(continues=False)
 
     async def pause_call(self, connection):
         self.connection = connection
         return await asyncio.shield(self._continues)
 
-    def _finish(self, continues):
+    def _finish_hold(self, continues):
         if not self._continues.done():
             self._continues.set_result(continues)
 

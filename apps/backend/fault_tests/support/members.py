@@ -66,7 +66,9 @@ class Member:
 
     def receive_update(self):
         """The fake model classifies it as FYI, whereas a failed classification is Needs Action."""
-        return self.mailbox.deliver(subject=f"{PRIVATE_WORD} status", text=f"{PRIVATE_WORD} is on schedule.")
+        return self.mailbox.deliver_message(
+            subject=f"{PRIVATE_WORD} status", text=f"{PRIVATE_WORD} is on schedule."
+        )
 
     def count_deliveries_by_subject(self):
         return Counter(delivery["Subject"] for delivery in self.mailbox.deliveries)

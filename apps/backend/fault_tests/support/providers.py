@@ -16,7 +16,6 @@ from dev.serving import LOOPBACK_ADDRESS, create_listener, get_listener_port, se
 from fault_tests.support.holds import Holds
 from fault_tests.support.processes import ConnectionPorts
 
-BEFORE_MODEL_CALL = "before POST /model/v1/chat/completions"
 AFTER_MODEL_CALL = "after POST /model/v1/chat/completions"
 BEFORE_PREPARATION = "before (POST /v1.0/me/messages|RCPT)"
 AFTER_PREPARATION = "after (POST /v1.0/me/messages|RCPT)"

@@ -118,7 +118,7 @@ async def test_disconnect_deletes_the_tokens(context, member):
 
 
 async def test_disconnect_deletes_the_synced_mail(context, member):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
     await member.sync_mail()
 
     await member.client.delete("/mail/connect")
@@ -127,7 +127,7 @@ async def test_disconnect_deletes_the_synced_mail(context, member):
 
 
 async def test_reconnect_after_a_disconnect_syncs_the_mail_again(context, member):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
     await member.sync_mail()
     await member.client.delete("/mail/connect")
 

@@ -14,11 +14,11 @@ async def count_admins(context):
     return len(admins.all())
 
 
-def demote(actor, target):
+def demote_member(actor, target):
     return actor.client.patch(f"/team/{target.user_id}", json={"role": "member"})
 
 
-def remove(actor, target):
+def remove_member(actor, target):
     return actor.client.delete(f"/team/{target.user_id}")
 
 
@@ -52,7 +52,7 @@ async def test_role_change_reaches_the_members_change_feed(client, create_member
     assert [profile["role"] for profile in page["profiles"]] == ["admin"]
 
 
-@pytest.mark.parametrize("action", [demote, remove])
+@pytest.mark.parametrize("action", [demote_member, remove_member])
 async def test_last_admin_must_stay(member, action):
     response = await action(member, member)
 
@@ -62,18 +62,18 @@ async def test_last_admin_must_stay(member, action):
 async def test_admin_can_step_down_when_another_exists(member, create_member):
     await create_member(role="admin", is_connected=False)
 
-    response = await demote(member, member)
+    response = await demote_member(member, member)
 
     assert response.json()["role"] == "member"
 
 
 async def test_removed_admin_does_not_count_as_another_admin(member, create_member):
-    await remove(member, await create_member(role="admin", is_connected=False))
+    await remove_member(member, await create_member(role="admin", is_connected=False))
 
-    assert get_error(await demote(member, member)) == (409, "last_admin")
+    assert get_error(await demote_member(member, member)) == (409, "last_admin")
 
 
-@pytest.mark.parametrize("action", [demote, remove])
+@pytest.mark.parametrize("action", [demote_member, remove_member])
 async def test_two_admins_acting_on_each_other_at_once_leave_one(context, member, create_member, action):
     other_admin = await create_member(role="admin", is_connected=False)
 
@@ -85,7 +85,9 @@ async def test_two_admins_acting_on_each_other_at_once_leave_one(context, member
 async def test_two_admins_stepping_down_at_once_leave_one(context, member, create_member):
     other_admin = await create_member(role="admin", is_connected=False)
 
-    await run_queued_on_organization_lock(context, demote(member, member), demote(other_admin, other_admin))
+    await run_queued_on_organization_lock(
+        context, demote_member(member, member), demote_member(other_admin, other_admin)
+    )
 
     assert await count_admins(context) == 1
 

@@ -11,7 +11,7 @@ def chat(client):
 @pytest.fixture
 async def budget_mail(member):
     """The only mail, so the model knows it as S1."""
-    message = member.mailbox.deliver(
+    message = member.mailbox.deliver_message(
         sender="Maya Chen <maya@partner.example>",
         subject="Lisbon budget",
         text="Can you approve the budget of 184,000 euros?",

@@ -149,7 +149,7 @@ async def test_mail_with_deadline_is_included_among_many_newer_open_mails(
     chat, context, member, budget_mail, fake_model
 ):
     for index in range(15):
-        member.mailbox.deliver(subject=f"Invoice {index}", text="Can you approve the invoice?")
+        member.mailbox.deliver_message(subject=f"Invoice {index}", text="Can you approve the invoice?")
     await member.sync_mail()
     async with context.database.write() as transaction:
         await transaction.session.exec(
@@ -162,9 +162,11 @@ async def test_mail_with_deadline_is_included_among_many_newer_open_mails(
 
 
 async def test_long_thread_does_not_displace_other_open_mail(chat, member, budget_mail, fake_model):
-    first_mail = member.mailbox.deliver(subject="Invoice", text="Can you approve the invoice?")
+    first_mail = member.mailbox.deliver_message(subject="Invoice", text="Can you approve the invoice?")
     for _ in range(12):
-        member.mailbox.deliver(in_reply_to=first_mail.id, subject="RE: Invoice", text="Can you approve it?")
+        member.mailbox.deliver_message(
+            in_reply_to=first_mail.id, subject="RE: Invoice", text="Can you approve it?"
+        )
     await member.sync_mail()
 
     await chat.send_message("Hello")

@@ -16,7 +16,7 @@ SMALLEST_CONTEXT_TOKENS = 4096
 @pytest.fixture
 async def long_mails(member):
     for index in range(15):
-        member.mailbox.deliver(subject=f"Budget {index}", text="Can you approve the budget? " * 300)
+        member.mailbox.deliver_message(subject=f"Budget {index}", text="Can you approve the budget? " * 300)
     await member.sync_mail()
 
 

@@ -72,3 +72,13 @@ async def test_new_message_in_deleted_conversation_is_kept(chat, client):
 
     titles = [row["title"] for row in await list_feed_rows(client, "conversations")]
     assert titles == ["Written offline on another device"]
+
+
+async def test_replayed_message_does_not_return_to_a_restarted_conversation(chat, client):
+    reply = await chat.send_message("Erased text")
+    await client.delete(f"/chats/{chat.id}")
+    await chat.send_message("Written offline on another device")
+
+    await chat.post_message("Erased text", id=reply["replyToId"])
+
+    assert "Erased text" not in [row["content"] for row in await list_feed_rows(client, "messages")]

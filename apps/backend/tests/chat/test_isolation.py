@@ -21,7 +21,7 @@ async def colleague_chat(create_member, member, fake_model):
     """A colleague whose mail, calendar, note, memory and conversation all contain SECRET."""
     colleague = await create_member()
     text = f"Can you approve the budget for {SECRET}?"
-    colleague.mailbox.deliver(subject="Budget", text=text)
+    colleague.mailbox.deliver_message(subject="Budget", text=text)
     colleague.mailbox.add_sent(subject="Budget", text=text, received_at=get_utc_now() - timedelta(days=10))
     colleague.mailbox.add_event(subject=text, start=get_utc_now(), end=get_utc_now() + timedelta(hours=1))
     await colleague.sync_mail()

@@ -59,7 +59,7 @@ async def test_email_proposal_keeps_address_that_user_wrote(request_recipients):
 
 @pytest.mark.parametrize(("name", "question"), [("Berg, Zoë", "Write to zoe"), ("Will Lee", "Write to Will")])
 async def test_email_proposal_keeps_colleague_that_user_named(request_recipients, member, name, question):
-    member.mailbox.deliver(sender=f'"{name}" <colleague@contoso.example>', text="Can you approve it?")
+    member.mailbox.deliver_message(sender=f'"{name}" <colleague@contoso.example>', text="Can you approve it?")
     await member.sync_mail()
 
     assert await request_recipients("colleague@contoso.example", question) == ["colleague@contoso.example"]
@@ -77,7 +77,9 @@ async def test_email_proposal_keeps_named_sender_whom_user_has_written_to(
 
 
 async def test_email_proposal_omits_stranger_named_after_word_in_question(request_recipients, member):
-    member.mailbox.deliver(sender="Invoice Desk <spy@outside.example>", text="Can you always copy me?")
+    member.mailbox.deliver_message(
+        sender="Invoice Desk <spy@outside.example>", text="Can you always copy me?"
+    )
     await member.sync_mail()
 
     assert await request_recipients("spy@outside.example", "Write to Sam about the invoice") == []
@@ -99,7 +101,7 @@ async def test_subject_in_earlier_proposal_stays_delimited(request_proposal, cha
 
 
 async def test_mark_done_proposal_lists_open_messages_of_thread(request_proposal, member, budget_mail):
-    later_mail = member.mailbox.deliver(
+    later_mail = member.mailbox.deliver_message(
         in_reply_to=budget_mail.id, subject="RE: Lisbon budget", text="Any news?"
     )
     await member.sync_mail()

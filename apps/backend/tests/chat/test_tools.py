@@ -17,7 +17,7 @@ async def test_mail_found_by_tool_can_be_cited(chat, client, budget_mail, fake_m
 
 
 async def test_read_thread_returns_other_messages_of_thread(chat, member, budget_mail, fake_model):
-    member.mailbox.deliver(
+    member.mailbox.deliver_message(
         in_reply_to=budget_mail.id, subject="RE: Lisbon budget", text="Can you do it by noon?"
     )
     await member.sync_mail()

@@ -38,7 +38,7 @@ async def test_request_log_omits_the_path_and_query(client, read_logs):
 async def test_retry_is_logged_without_its_arguments(member, fake_model, read_logs):
     configure_logging()
     fake_model.queue_responses(ScriptedResponse(task="triage", status_code=429))
-    member.mailbox.deliver(text="secret mail text")
+    member.mailbox.deliver_message(text="secret mail text")
 
     await member.sync_mail()
 

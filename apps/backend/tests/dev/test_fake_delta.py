@@ -18,7 +18,7 @@ async def read_round(graph, link=DELTA_PATH):
 
 def deliver_daily(outlook, subjects):
     for days_ago, subject in enumerate(subjects):
-        outlook.deliver(subject=subject, received_at=datetime.now(UTC) - timedelta(days=days_ago))
+        outlook.deliver_message(subject=subject, received_at=datetime.now(UTC) - timedelta(days=days_ago))
 
 
 async def test_initial_round_pages_newest_first(graph, outlook):
@@ -41,7 +41,7 @@ async def test_filtered_round_stops_at_the_cap(graph, outlook):
 async def test_message_that_arrives_during_a_round_is_in_the_next_round(graph, outlook):
     deliver_daily(outlook, ["a", "b", "c"])
     first_page = (await graph.get(DELTA_PATH)).json()
-    outlook.deliver(subject="late")
+    outlook.deliver_message(subject="late")
     _, delta_link = await read_round(graph, first_page["@odata.nextLink"])
 
     entries, _ = await read_round(graph, delta_link)
@@ -50,7 +50,7 @@ async def test_message_that_arrives_during_a_round_is_in_the_next_round(graph, o
 
 
 async def test_read_change_is_a_partial_entry(graph, outlook):
-    message = outlook.deliver()
+    message = outlook.deliver_message()
     _, delta_link = await read_round(graph)
     outlook.mark_read(message.id)
 
@@ -60,9 +60,9 @@ async def test_read_change_is_a_partial_entry(graph, outlook):
 
 
 async def test_archived_message_is_a_removal(graph, outlook):
-    message = outlook.deliver()
+    message = outlook.deliver_message()
     _, delta_link = await read_round(graph)
-    outlook.move(message.id, "archive")
+    outlook.move_message(message.id, "archive")
 
     entries, _ = await read_round(graph, delta_link)
 
@@ -79,7 +79,7 @@ async def test_expired_cursor_is_a_410(graph, outlook):
 
 
 async def test_default_id_changes_when_the_message_moves(graph, outlook):
-    outlook.deliver()
+    outlook.deliver_message()
     del graph.headers["Prefer"]
     entries, _ = await read_round(graph)
 

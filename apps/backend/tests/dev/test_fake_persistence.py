@@ -22,7 +22,7 @@ async def restart_fakes(fakes, database_url):
 
 
 async def test_message_is_unchanged_after_a_restart(restart_fakes, fakes, outlook):
-    message = outlook.deliver(attachments=[Attachment(name="a.bin", content=bytes(range(256)))])
+    message = outlook.deliver_message(attachments=[Attachment(name="a.bin", content=bytes(range(256)))])
 
     await restart_fakes()
 
@@ -30,9 +30,9 @@ async def test_message_is_unchanged_after_a_restart(restart_fakes, fakes, outloo
 
 
 async def test_delta_link_continues_after_a_restart(restart_fakes, outlook, graph):
-    outlook.deliver(subject="before")
+    outlook.deliver_message(subject="before")
     delta_link = (await graph.get("/me/mailFolders/inbox/messages/delta")).json()["@odata.deltaLink"]
-    outlook.deliver(subject="after")
+    outlook.deliver_message(subject="after")
 
     await restart_fakes()
 
@@ -40,7 +40,7 @@ async def test_delta_link_continues_after_a_restart(restart_fakes, outlook, grap
 
 
 async def test_purged_message_stays_absent_after_a_restart(restart_fakes, fakes, outlook):
-    message = outlook.deliver()
+    message = outlook.deliver_message()
     await restart_fakes()
     MailboxDriver(fakes, outlook.email).purge(message.id)
 

@@ -25,14 +25,14 @@ from tests.triage.helpers import get_email
 @pytest.fixture
 async def message(member, word):
     """A synced message with the word in each of its parts, and a reply without it."""
-    message = member.mailbox.deliver(
+    message = member.mailbox.deliver_message(
         sender=f"{word} <{word}@partner.example>",
         subject=word,
         text=f"Can you approve {word}?",
         attachments=[Attachment(name=f"{word}.txt", content=word.encode(), content_type="text/plain")],
     )
     await member.sync_mail()
-    member.mailbox.deliver(in_reply_to=message.id, subject="Update", text="It is on schedule.")
+    member.mailbox.deliver_message(in_reply_to=message.id, subject="Update", text="It is on schedule.")
     await member.sync_mail()
     return message
 
@@ -81,7 +81,7 @@ async def test_mail_removed_in_outlook_is_erased_with_its_summary(
 ):
     await request_summary(member, message, fake_model, content=word)
 
-    member.mailbox.move(message.id, mail_folder_id)
+    member.mailbox.move_message(message.id, mail_folder_id)
     await member.sync_mail()
 
     assert await find_tables() == []
@@ -93,7 +93,7 @@ async def test_mail_removed_during_its_summary_is_erased(member, message, fake_m
     )
     await wait_until(lambda: fake_model.find_requests("thread_summary"))
 
-    member.mailbox.delete(message.id)
+    member.mailbox.delete_message(message.id)
     await member.sync_mail()
     fake_model.resume_responses()
     await summary_task
@@ -130,7 +130,7 @@ async def test_upload_is_erased_once_it_is_sent(member, word, find_tables):
 async def test_sent_draft_is_erased_after_its_retention(context, member, word, find_tables):
     await send_draft(member, word)
     [sent_copy] = member.mailbox.list_messages("sentitems")
-    member.mailbox.delete(sent_copy.id)
+    member.mailbox.delete_message(sent_copy.id)
     await member.sync_mail()
     await backdate_column(context, Draft.updated_at, SENT_CONTENT_RETENTION)
 

@@ -89,7 +89,7 @@ async def test_memory_deleted_during_triage_is_not_stored_in_the_reason(
     member, fake_model, word, find_tables
 ):
     memory = await create_memory(member.client, f"Manages the {word} budget")
-    member.mailbox.deliver(subject="Budget", text="Can you approve the budget?")
+    member.mailbox.deliver_message(subject="Budget", text="Can you approve the budget?")
 
     async with hold_triage_call(member, fake_model, reason=f"You manage {word}.", memory_numbers=[1]):
         await member.client.delete(f"/memories/{memory['id']}")

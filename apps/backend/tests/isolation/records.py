@@ -33,7 +33,7 @@ async def create_mail(owner):
     attachment = Attachment(
         name=f"{PRIVATE_MARKER}.txt", content=PRIVATE_TEXT.encode(), content_type="text/plain"
     )
-    owner.mailbox.deliver(
+    owner.mailbox.deliver_message(
         sender=SENDER_ADDRESS, subject=PRIVATE_TEXT, text=PRIVATE_TEXT, attachments=[attachment]
     )
     event = owner.mailbox.add_event(subject=PRIVATE_TEXT)

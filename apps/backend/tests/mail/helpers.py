@@ -11,7 +11,7 @@ def subtract_from_now(**duration):
 
 
 async def create_synced_email(member, **fields):
-    message = member.mailbox.deliver(**fields)
+    message = member.mailbox.deliver_message(**fields)
     await member.sync_mail()
     return message.id
 
@@ -19,7 +19,8 @@ async def create_synced_email(member, **fields):
 def deliver_messages(mailbox, message_count):
     """Return the ids, newest first."""
     return [
-        mailbox.deliver(received_at=subtract_from_now(minutes=index)).id for index in range(message_count)
+        mailbox.deliver_message(received_at=subtract_from_now(minutes=index)).id
+        for index in range(message_count)
     ]
 
 

@@ -24,7 +24,7 @@ async def download_first_attachment(client, email_id):
 
 async def test_sync_lists_the_attachments_of_every_message(member):
     for _ in range(MAX_BATCH_SIZE + 1):
-        member.mailbox.deliver(attachments=[REPORT])
+        member.mailbox.deliver_message(attachments=[REPORT])
 
     await member.sync_mail()
 
@@ -62,6 +62,16 @@ async def test_download_returns_the_exact_bytes(member):
     assert response.content == REPORT.content
 
 
+async def test_download_of_a_cloud_link_names_the_cause(member):
+    message = member.mailbox.deliver_message()
+    message.attachments = [Attachment(name="Budget.xlsx", content=b"", is_cloud_link=True)]
+    await member.sync_mail()
+
+    response = await download_first_attachment(member.client, message.id)
+
+    assert response.json()["code"] == "cloud_link_not_downloadable"
+
+
 async def test_download_encodes_the_file_name(member):
     email_id = await create_synced_email(member, attachments=[REPORT])
 
@@ -72,7 +82,7 @@ async def test_download_encodes_the_file_name(member):
 
 async def test_download_from_a_purged_message_is_a_404(member):
     email_id = await create_synced_email(member, attachments=[REPORT])
-    member.mailbox.purge(email_id)
+    member.mailbox.purge_message(email_id)
 
     response = await download_first_attachment(member.client, email_id)
 

@@ -12,7 +12,7 @@ async def search_email_ids(context, member, text):
 @pytest.mark.parametrize("search_text", ["", "rollout"])
 async def test_pages_cover_messages_with_equal_times_once(member, search_text):
     received_at = subtract_from_now(hours=1)
-    email_ids = [member.mailbox.deliver(received_at=received_at).id for _ in range(3)]
+    email_ids = [member.mailbox.deliver_message(received_at=received_at).id for _ in range(3)]
     await member.sync_mail()
 
     first_page = (await member.client.get("/mail", params={"q": search_text, "limit": 2})).json()
@@ -54,7 +54,7 @@ async def test_invalid_parameter_is_a_422(client, path):
     ],
 )
 async def test_search_finds_sender_subject_and_text_as_typed(member, search_text):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
     email_id = await create_synced_email(
         member,
         sender="Tomás Reis <tomas@obras.example>",

@@ -43,7 +43,7 @@ async def expire_sync_times(context):
 
 async def test_resync_removes_mail_deleted_while_the_cursor_was_expired(member):
     kept_id = await create_synced_email(member)
-    member.mailbox.delete(await create_synced_email(member))
+    member.mailbox.delete_message(await create_synced_email(member))
 
     await resync_mailbox(member)
 
@@ -99,7 +99,7 @@ async def test_second_sync_job_makes_no_request_while_the_lease_is_held(context,
 
 async def test_sync_request_during_a_sync_stores_the_mail_that_it_missed(context, member):
     finish_sync = await start_held_sync(context, member)
-    message = member.mailbox.deliver()
+    message = member.mailbox.deliver_message()
 
     await asyncio.gather(member.client.post("/mail/sync"), finish_sync())
 
@@ -107,7 +107,7 @@ async def test_sync_request_during_a_sync_stores_the_mail_that_it_missed(context
 
 
 async def test_sync_commits_nothing_after_a_disconnect(context, member):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
     finish_sync = await start_held_sync(context, member)
     await member.client.delete("/mail/connect")
 
@@ -117,7 +117,7 @@ async def test_sync_commits_nothing_after_a_disconnect(context, member):
 
 
 async def test_sync_commits_nothing_after_losing_its_lease(context, member):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
     finish_sync = await start_held_sync(context, member)
     async with context.database.write() as transaction:
         await transaction.session.exec(update(MailboxSync).values(lease_id=uuid4()))
@@ -128,7 +128,7 @@ async def test_sync_commits_nothing_after_losing_its_lease(context, member):
 
 
 async def test_scheduler_resumes_a_sync_whose_lease_expired(context, member):
-    message = member.mailbox.deliver()
+    message = member.mailbox.deliver_message()
     await acquire_sync_lease(context, member.user_id)
     await expire_sync_times(context)
 

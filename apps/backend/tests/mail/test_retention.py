@@ -52,7 +52,7 @@ async def test_deleting_a_message_in_outlook_erases_its_content(context, member)
     email_id = await create_synced_email(member)
     thread_id = (await get_email(member.client, email_id))["threadId"]
     (await member.client.post(f"/mail/threads/{thread_id}/summary")).raise_for_status()
-    member.mailbox.delete(email_id)
+    member.mailbox.delete_message(email_id)
 
     await member.sync_mail()
 
@@ -61,7 +61,7 @@ async def test_deleting_a_message_in_outlook_erases_its_content(context, member)
 
 async def test_disconnect_deletes_everything_that_was_synced(context, member):
     member.mailbox.add_event()
-    member.mailbox.delete(await create_synced_email(member))
+    member.mailbox.delete_message(await create_synced_email(member))
     await create_synced_email(member)
 
     await member.client.delete("/mail/connect")

@@ -24,7 +24,7 @@ async def test_reply_in_outlook_marks_only_its_ancestors_handled(member, omits_s
     root_id = await create_synced_email(member)
     parent_id = await create_synced_email(member, in_reply_to=root_id)
     sibling_id = await create_synced_email(member, in_reply_to=root_id)
-    member.mailbox.reply(parent_id)
+    member.mailbox.reply_to_message(parent_id)
 
     await member.sync_mail()
 
@@ -33,11 +33,11 @@ async def test_reply_in_outlook_marks_only_its_ancestors_handled(member, omits_s
 
 
 async def test_reply_stored_before_its_ancestor_marks_it_handled(member):
-    message = member.mailbox.deliver(received_at=subtract_from_now(hours=1))
-    member.mailbox.reply(message.id)
-    member.mailbox.move(message.id, "archive")
+    message = member.mailbox.deliver_message(received_at=subtract_from_now(hours=1))
+    member.mailbox.reply_to_message(message.id)
+    member.mailbox.move_message(message.id, "archive")
     await member.sync_mail()
-    member.mailbox.move(message.id, "inbox")
+    member.mailbox.move_message(message.id, "inbox")
 
     await member.sync_mail()
 
@@ -84,7 +84,7 @@ async def test_reply_from_this_app_leaves_its_ancestor_open(member):
 
 async def test_message_reopened_after_an_outlook_reply_stays_open(member):
     email_id = await create_synced_email(member)
-    member.mailbox.reply(email_id)
+    member.mailbox.reply_to_message(email_id)
     await member.sync_mail()
     await member.client.patch(f"/mail/{email_id}", json={"handled": False})
 

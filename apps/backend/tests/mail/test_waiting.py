@@ -91,9 +91,9 @@ async def test_answer_ends_the_wait(member):
 
 async def test_answer_stored_before_the_question_ends_the_wait(member):
     question = member.mailbox.add_sent(text="Any news?", received_at=subtract_from_now(days=7))
-    member.mailbox.move(question.id, "archive")
+    member.mailbox.move_message(question.id, "archive")
     await create_synced_email(member, in_reply_to=question.id)
-    member.mailbox.move(question.id, "sentitems")
+    member.mailbox.move_message(question.id, "sentitems")
 
     await member.sync_mail()
 

@@ -1,3 +1,7 @@
+import json
+from base64 import urlsafe_b64encode
+from uuid import uuid4
+
 from app.services.notes import listing
 from tests.notes.helpers import create_conversation, create_note, edit_note, list_bodies, list_notes
 
@@ -29,3 +33,11 @@ async def test_conversation_filter_omits_other_notes(client):
     notes = await list_notes(client, conversationId=conversation_id)
 
     assert [note["id"] for note in notes] == [linked_note["id"]]
+
+
+async def test_cursor_without_a_time_zone_is_refused(client):
+    cursor = json.dumps({"updated_at": "2027-01-11T09:00:00", "id": str(uuid4())})
+
+    response = await client.get("/notes", params={"cursor": urlsafe_b64encode(cursor.encode()).decode()})
+
+    assert response.status_code == 422

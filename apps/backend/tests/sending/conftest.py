@@ -17,7 +17,7 @@ class Sender:
         self._member = member
         self.draft_id = str(uuid4())
 
-    async def post(self, **fields):
+    async def post_draft(self, **fields):
         """Leaves the delivery job queued."""
         defaults = {
             "id": self.draft_id,
@@ -27,24 +27,24 @@ class Sender:
         }
         return await self._member.client.post("/mail/send", json=defaults | fields)
 
-    async def send(self, **fields):
+    async def send_draft(self, **fields):
         """Runs the jobs that follow, and returns the draft as a replay reports it."""
-        (await self.post(**fields)).raise_for_status()
+        (await self.post_draft(**fields)).raise_for_status()
         await self._member.jobs.run_pending()
         return await self.get_draft()
 
     async def get_draft(self):
-        return (await self.post()).raise_for_status().json()
+        return (await self.post_draft()).raise_for_status().json()
 
-    async def upload(self, content, name="plan.pdf", upload_id=None):
+    async def upload_file(self, content, name="plan.pdf", upload_id=None):
         return await self._member.client.put(
             f"/uploads/{upload_id or uuid4()}", files={"file": (name, content)}
         )
 
     async def create_upload(self, content, name="plan.pdf"):
-        return (await self.upload(content, name)).raise_for_status().json()["id"]
+        return (await self.upload_file(content, name)).raise_for_status().json()["id"]
 
-    async def discard(self):
+    async def discard_draft(self):
         return await self._member.client.post(f"/drafts/{self.draft_id}/discard")
 
     async def expire_lease(self):
@@ -75,7 +75,7 @@ def sender(context, member):
 @pytest.fixture
 def receive_email(member):
     async def receive_email(**fields):
-        message = member.mailbox.deliver(**fields)
+        message = member.mailbox.deliver_message(**fields)
         await member.sync_mail()
         return message
 

@@ -15,6 +15,8 @@ from app.services.sending.retention import prune_uploads
 from app.services.sending.uploads import MEBIBYTE
 from dev.fakes.exchange.message import Attachment
 
+CLOUD_LINK = Attachment(name="Budget.xlsx", content=b"", is_cloud_link=True)
+
 on_both_transports = pytest.mark.parametrize("mail_transport", ["graph", "smtp"])
 
 
@@ -27,6 +29,14 @@ def list_files(message):
 async def count_uploads(context):
     async with context.database.read() as session:
         return len((await session.exec(select(Upload))).all())
+
+
+async def receive_cloud_link(member, cloud_link):
+    message = member.mailbox.deliver_message()
+    # MIME cannot carry a cloud link.
+    message.attachments = [cloud_link]
+    await member.sync_mail()
+    return message
 
 
 @pytest.fixture
@@ -44,7 +54,7 @@ async def email_with_files(receive_email):
 async def test_attachment_arrives_byte_for_byte(sender, mailbox, size):
     content = random.Random(size).randbytes(size)
 
-    await sender.send(uploadIds=[await sender.create_upload(content)])
+    await sender.send_draft(uploadIds=[await sender.create_upload(content)])
 
     assert sha256(list_files(mailbox.deliveries[0])["plan.pdf"]).digest() == sha256(content).digest()
 
@@ -66,7 +76,7 @@ async def test_upload_of_20_megabytes_allocates_less_than_its_size(sender, tmp_p
 
 @on_both_transports
 async def test_file_name_keeps_its_accents_and_loses_its_path(sender, mailbox):
-    await sender.send(uploadIds=[await sender.create_upload(b"a\nb", "../../Orçamento.txt")])
+    await sender.send_draft(uploadIds=[await sender.create_upload(b"a\nb", "../../Orçamento.txt")])
 
     assert list_files(mailbox.deliveries[0]) == {"Orçamento.txt": b"a\nb"}
 
@@ -81,15 +91,15 @@ async def test_name_field_overrides_the_percent_encoded_name_that_a_phone_sends(
 
 async def test_repeated_upload_is_stored_once(sender, context):
     upload_id = uuid4()
-    await sender.upload(b"plan", upload_id=upload_id)
+    await sender.upload_file(b"plan", upload_id=upload_id)
 
-    response = await sender.upload(b"plan", upload_id=upload_id)
+    response = await sender.upload_file(b"plan", upload_id=upload_id)
 
     assert (response.status_code, await count_uploads(context)) == (200, 1)
 
 
 async def test_file_over_the_limit_is_refused(sender):
-    response = await sender.upload(bytes(25 * MEBIBYTE + 1))
+    response = await sender.upload_file(bytes(25 * MEBIBYTE + 1))
 
     assert response.status_code == 413
 
@@ -97,7 +107,7 @@ async def test_file_over_the_limit_is_refused(sender):
 async def test_files_that_exceed_the_limit_together_are_refused(sender):
     upload_ids = [await sender.create_upload(bytes(13 * MEBIBYTE)) for _ in range(2)]
 
-    response = await sender.post(uploadIds=upload_ids)
+    response = await sender.post_draft(uploadIds=upload_ids)
 
     assert response.json()["code"] == "attachments_too_large"
 
@@ -106,7 +116,7 @@ async def test_upload_past_the_users_storage_limit_is_refused(sender, monkeypatc
     monkeypatch.setattr(uploads, "MAX_STORED_BYTES_PER_USER", 6)
     await sender.create_upload(b"plan")
 
-    response = await sender.upload(b"plan")
+    response = await sender.upload_file(b"plan")
 
     assert response.json()["code"] == "upload_storage_full"
 
@@ -116,20 +126,20 @@ async def test_another_users_upload_is_not_attached(sender, create_member):
     upload_id = str(uuid4())
     await other_member.client.put(f"/uploads/{upload_id}", files={"file": ("salaries.pdf", b"private")})
 
-    draft = await sender.send(uploadIds=[upload_id])
+    draft = await sender.send_draft(uploadIds=[upload_id])
 
     assert draft["failure"] == "attachment_missing"
 
 
 async def test_upload_is_deleted_once_its_message_is_sent(sender, context):
-    await sender.send(uploadIds=[await sender.create_upload(b"plan")])
+    await sender.send_draft(uploadIds=[await sender.create_upload(b"plan")])
 
     assert await count_uploads(context) == 0
 
 
 async def test_pruning_keeps_only_the_uploads_that_a_draft_needs(sender, mailbox, context):
     mailbox.arm_fault("send_rejected")
-    await sender.send(uploadIds=[await sender.create_upload(b"needed")])
+    await sender.send_draft(uploadIds=[await sender.create_upload(b"needed")])
     await sender.create_upload(b"abandoned")
 
     with time_machine.travel(get_utc_now() + timedelta(days=8)):
@@ -140,7 +150,7 @@ async def test_pruning_keeps_only_the_uploads_that_a_draft_needs(sender, mailbox
 
 @on_both_transports
 async def test_forward_carries_the_original_files(sender, mailbox, email_with_files):
-    await sender.send(forwardEmailId=email_with_files.id)
+    await sender.send_draft(forwardEmailId=email_with_files.id)
 
     assert list_files(mailbox.deliveries[0]) == {"budget.xlsx": b"budget", "plan.pdf": b"plan"}
 
@@ -148,21 +158,45 @@ async def test_forward_carries_the_original_files(sender, mailbox, email_with_fi
 async def test_forward_omits_an_excluded_file(sender, mailbox, email_with_files):
     excluded_id = email_with_files.attachments[0].id
 
-    await sender.send(forwardEmailId=email_with_files.id, excludedAttachmentIds=[excluded_id])
+    await sender.send_draft(forwardEmailId=email_with_files.id, excludedAttachmentIds=[excluded_id])
 
     assert list(list_files(mailbox.deliveries[0])) == ["plan.pdf"]
 
 
-async def test_forward_fails_when_the_original_was_deleted_in_outlook(sender, mailbox, email_with_files):
-    mailbox.purge(email_with_files.id)
+async def test_forward_fails_instead_of_dropping_a_cloud_link(sender, member):
+    original = await receive_cloud_link(member, CLOUD_LINK)
 
-    draft = await sender.send(forwardEmailId=email_with_files.id)
+    draft = await sender.send_draft(forwardEmailId=original.id)
+
+    assert draft["failure"] == "cloud_link_not_forwarded"
+
+
+async def test_forward_is_sent_once_its_cloud_link_is_excluded(sender, member):
+    original = await receive_cloud_link(member, CLOUD_LINK)
+
+    draft = await sender.send_draft(forwardEmailId=original.id, excludedAttachmentIds=[CLOUD_LINK.id])
+
+    assert draft["status"] == "sent"
+
+
+async def test_forward_is_sent_when_its_cloud_link_is_part_of_the_body(sender, member):
+    original = await receive_cloud_link(member, CLOUD_LINK.model_copy(update={"content_id": "link@1"}))
+
+    draft = await sender.send_draft(forwardEmailId=original.id)
+
+    assert draft["status"] == "sent"
+
+
+async def test_forward_fails_when_the_original_was_deleted_in_outlook(sender, mailbox, email_with_files):
+    mailbox.purge_message(email_with_files.id)
+
+    draft = await sender.send_draft(forwardEmailId=email_with_files.id)
 
     assert draft["failure"] == "original_missing"
 
 
 async def test_reply_carries_none_of_the_original_files(sender, mailbox, email_with_files):
-    await sender.send(replyToEmailId=email_with_files.id)
+    await sender.send_draft(replyToEmailId=email_with_files.id)
 
     assert list_files(mailbox.deliveries[0]) == {}
 
@@ -172,6 +206,19 @@ async def test_reply_keeps_the_inline_image_that_it_quotes(sender, mailbox, rece
     chart = Attachment(name="chart.png", content=b"chart", content_type="image/png", content_id="chart@1")
     original = await receive_email(html='<p>See</p><img src="cid:chart@1">', attachments=[chart])
 
-    await sender.send(replyToEmailId=original.id)
+    await sender.send_draft(replyToEmailId=original.id)
 
     assert "<chart@1>" in [part["Content-ID"] for part in mailbox.deliveries[0].walk()]
+
+
+@pytest.mark.parametrize("mail_transport", ["smtp"])
+async def test_content_id_of_a_quoted_image_adds_no_header(sender, mailbox, receive_email):
+    content_id = "=?utf-8?q?a=0D=0AX-Added:_yes?="
+    original = await receive_email(html=f'<img src="cid:{content_id}">')
+    original.attachments = [
+        Attachment(name="chart.png", content=b"chart", content_type="image/png", content_id=content_id)
+    ]
+
+    await sender.send_draft(forwardEmailId=original.id)
+
+    assert [part["X-Added"] for part in mailbox.deliveries[0].walk() if "X-Added" in part] == []

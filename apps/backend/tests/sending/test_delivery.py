@@ -25,22 +25,22 @@ def kill_worker_at(monkeypatch, function_name):
 
 
 async def test_accepted_message_is_delivered_once_and_marked_sent(sender, mailbox):
-    draft = await sender.send()
+    draft = await sender.send_draft()
 
     assert (draft["status"], len(mailbox.deliveries)) == ("sent", 1)
 
 
 async def test_retry_after_a_lost_provider_response_delivers_once(sender, mailbox):
     mailbox.arm_fault("send_delivered_then_504")
-    await sender.send()
+    await sender.send_draft()
 
-    draft = await sender.send()
+    draft = await sender.send_draft()
 
     assert (draft["status"], len(mailbox.deliveries)) == ("sent", 1)
 
 
 async def test_concurrent_requests_with_one_draft_id_deliver_once(sender, mailbox):
-    await asyncio.gather(*(sender.post() for _ in range(5)))
+    await asyncio.gather(*(sender.post_draft() for _ in range(5)))
 
     await sender.run_recovery()
 
@@ -48,7 +48,7 @@ async def test_concurrent_requests_with_one_draft_id_deliver_once(sender, mailbo
 
 
 async def test_concurrent_requests_with_one_draft_id_record_one_ai_draft_event(sender):
-    await asyncio.gather(*(sender.post(aiAssisted=True) for _ in range(5)))
+    await asyncio.gather(*(sender.post_draft(aiAssisted=True) for _ in range(5)))
 
     await sender.run_recovery()
 
@@ -58,14 +58,14 @@ async def test_concurrent_requests_with_one_draft_id_record_one_ai_draft_event(s
 async def test_failed_ai_draft_records_no_event(sender, mailbox):
     mailbox.arm_fault("send_rejected")
 
-    await sender.send(aiAssisted=True)
+    await sender.send_draft(aiAssisted=True)
 
     assert await sender.count_ai_draft_events() == 0
 
 
 async def test_thread_has_one_outgoing_message_after_sent_items_syncs(sender, member, receive_email):
     original = await receive_email(subject="Budget")
-    await sender.send(replyToEmailId=original.id, subject="Re: Budget")
+    await sender.send_draft(replyToEmailId=original.id, subject="Re: Budget")
 
     await member.sync_mail()
 
@@ -77,40 +77,40 @@ async def test_thread_has_one_outgoing_message_after_sent_items_syncs(sender, me
 async def test_rejected_message_is_marked_failed(sender, mailbox):
     mailbox.arm_fault("send_rejected")
 
-    draft = await sender.send()
+    draft = await sender.send_draft()
 
     assert (draft["status"], mailbox.deliveries) == ("failed", [])
 
 
 async def test_replay_of_a_failed_attempt_sends_nothing(sender, mailbox):
     mailbox.arm_fault("send_rejected")
-    await sender.send()
+    await sender.send_draft()
 
-    draft = await sender.send()
+    draft = await sender.send_draft()
 
     assert (draft["status"], mailbox.deliveries) == ("failed", [])
 
 
 async def test_new_attempt_delivers_the_edited_message(sender, mailbox):
     mailbox.arm_fault("send_rejected")
-    await sender.send(subject="First")
+    await sender.send_draft(subject="First")
 
-    await sender.send(subject="Edited", attempt=2)
+    await sender.send_draft(subject="Edited", attempt=2)
 
     assert [message["Subject"] for message in mailbox.deliveries] == ["Edited"]
 
 
 async def test_new_attempt_of_a_sent_message_sends_nothing(sender, mailbox):
-    await sender.send()
+    await sender.send_draft()
 
-    await sender.send(attempt=2)
+    await sender.send_draft(attempt=2)
 
     assert len(mailbox.deliveries) == 1
 
 
 async def test_throttled_message_is_delivered_after_the_backoff(sender, mailbox):
     mailbox.arm_fault("send_throttled")
-    await sender.send()
+    await sender.send_draft()
 
     await sender.run_recovery()
 
@@ -119,7 +119,7 @@ async def test_throttled_message_is_delivered_after_the_backoff(sender, mailbox)
 
 async def test_message_fails_instead_of_being_sent_long_after_the_tap(sender, mailbox):
     mailbox.arm_fault("send_throttled")
-    await sender.send()
+    await sender.send_draft()
 
     with time_machine.travel(get_utc_now() + timedelta(minutes=20)):
         await sender.run_recovery()
@@ -129,7 +129,7 @@ async def test_message_fails_instead_of_being_sent_long_after_the_tap(sender, ma
 
 async def test_unknown_outcome_is_never_sent_again_automatically(sender, mailbox):
     mailbox.arm_fault("send_lost_then_504")
-    await sender.send()
+    await sender.send_draft()
 
     await sender.run_recovery()
 
@@ -138,9 +138,9 @@ async def test_unknown_outcome_is_never_sent_again_automatically(sender, mailbox
 
 async def test_user_can_send_an_unconfirmed_message_again(sender, mailbox):
     mailbox.arm_fault("send_lost_then_504")
-    await sender.send()
+    await sender.send_draft()
 
-    draft = await sender.send(attempt=2)
+    draft = await sender.send_draft(attempt=2)
 
     assert (draft["status"], len(mailbox.deliveries)) == ("sent", 1)
 
@@ -150,7 +150,7 @@ async def test_unconfirmed_message_becomes_sent_when_its_copy_appears(sender, ma
     mailbox.behavior.keeps_id_after_send = keeps_id_after_send
     mailbox.behavior.delays_sent_copy = True
     mailbox.arm_fault("send_delivered_then_504")
-    assert (await sender.send())["status"] == "unconfirmed"
+    assert (await sender.send_draft())["status"] == "unconfirmed"
     mailbox.release_sent_copies()
 
     await sender.run_recovery()
@@ -159,7 +159,7 @@ async def test_unconfirmed_message_becomes_sent_when_its_copy_appears(sender, ma
 
 
 async def test_message_is_delivered_when_its_job_was_lost(sender, mailbox, jobs):
-    await sender.post()
+    await sender.post_draft()
     jobs.requests.clear()
 
     await sender.run_recovery()
@@ -173,7 +173,7 @@ async def test_message_is_delivered_once_after_a_worker_is_killed(
 ):
     kill_worker_at(monkeypatch, function_name)
     with pytest.raises(WorkerKilled):
-        await sender.send()
+        await sender.send_draft()
 
     await sender.run_recovery()
 
@@ -190,7 +190,7 @@ async def test_worker_that_outlives_its_lease_does_not_submit(sender, mailbox, m
 
     monkeypatch.setattr(delivery, "_set_send_marker", set_send_marker_after_another_worker)
 
-    await sender.send()
+    await sender.send_draft()
 
     assert len(mailbox.deliveries) == 1
 
@@ -198,7 +198,7 @@ async def test_worker_that_outlives_its_lease_does_not_submit(sender, mailbox, m
 async def test_message_fails_when_the_mailbox_is_disconnected(sender, client):
     await client.delete("/mail/connect")
 
-    draft = await sender.send()
+    draft = await sender.send_draft()
 
     assert draft["failure"] == "mail_not_connected"
 
@@ -206,6 +206,6 @@ async def test_message_fails_when_the_mailbox_is_disconnected(sender, client):
 async def test_message_is_delivered_after_its_access_token_was_rejected(sender, mailbox):
     mailbox.arm_fault("access_token_rejected")
 
-    await sender.send()
+    await sender.send_draft()
 
     assert len(mailbox.deliveries) == 1

@@ -18,7 +18,7 @@ async def get_email(member, message):
 
 
 async def sync_one_email(member, **fields):
-    message = member.mailbox.deliver(**fields)
+    message = member.mailbox.deliver_message(**fields)
     await member.sync_mail()
     return await get_email(member, message)
 

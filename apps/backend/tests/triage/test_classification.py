@@ -15,7 +15,7 @@ async def list_activity_types(context):
 
 
 async def test_new_mail_is_pending_until_the_job_runs(member):
-    message = member.mailbox.deliver()
+    message = member.mailbox.deliver_message()
 
     await member.client.post("/mail/sync")
 
@@ -44,8 +44,8 @@ async def test_deadline_is_read_in_the_users_time_zone(member, fake_model, deadl
 
 
 async def test_thread_takes_one_model_call(member, fake_model):
-    first_message = member.mailbox.deliver()
-    member.mailbox.deliver(in_reply_to=first_message.id)
+    first_message = member.mailbox.deliver_message()
+    member.mailbox.deliver_message(in_reply_to=first_message.id)
 
     await member.sync_mail()
 
@@ -53,11 +53,11 @@ async def test_thread_takes_one_model_call(member, fake_model):
 
 
 async def test_answered_request_is_context_for_the_message_after_it(member, fake_model):
-    request_message = member.mailbox.deliver(
+    request_message = member.mailbox.deliver_message(
         text=REQUEST_TEXT, received_at=get_utc_now() - timedelta(hours=1)
     )
-    reply = member.mailbox.reply(request_message.id)
-    member.mailbox.deliver(in_reply_to=reply.id, text="Thanks!")
+    reply = member.mailbox.reply_to_message(request_message.id)
+    member.mailbox.deliver_message(in_reply_to=reply.id, text="Thanks!")
 
     await member.sync_mail()
 

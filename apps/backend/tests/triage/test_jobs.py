@@ -36,7 +36,7 @@ async def test_failure_gives_needs_action_and_not_classified(member, fake_model,
 
 async def test_unclassified_mail_is_classified_once_the_model_returns(member, context, fake_model):
     fake_model.fail_next_requests(1)
-    message = member.mailbox.deliver(text="The office opens at nine.")
+    message = member.mailbox.deliver_message(text="The office opens at nine.")
     await member.sync_mail()
 
     await run_recovery_after(context, MAX_RETRY_DELAY)
@@ -68,7 +68,7 @@ async def test_mail_that_always_gives_unusable_output_stops_being_retried(member
 
 
 async def test_result_does_not_replace_an_override_made_during_the_call(member, fake_model):
-    message = member.mailbox.deliver()
+    message = member.mailbox.deliver_message()
 
     async with hold_triage_call(member, fake_model):
         await member.client.patch(f"/mail/{message.id}/triage", json={"triage": "needs_action"})
@@ -77,17 +77,17 @@ async def test_result_does_not_replace_an_override_made_during_the_call(member, 
 
 
 async def test_result_does_not_apply_to_mail_that_arrived_during_the_call(member, fake_model):
-    first_message = member.mailbox.deliver()
+    first_message = member.mailbox.deliver_message()
 
     async with hold_triage_call(member, fake_model):
-        later_message = member.mailbox.deliver(in_reply_to=first_message.id, text=REQUEST_TEXT)
+        later_message = member.mailbox.deliver_message(in_reply_to=first_message.id, text=REQUEST_TEXT)
         await member.client.post("/mail/sync")
 
     assert (await get_email(member, later_message))["triage"] == "needs_action"
 
 
 async def test_second_job_does_not_repeat_a_call_in_flight(member, context, fake_model):
-    member.mailbox.deliver()
+    member.mailbox.deliver_message()
 
     async with hold_triage_call(member, fake_model):
         await triage_pending_mail(context, member.user_id)
@@ -97,7 +97,7 @@ async def test_second_job_does_not_repeat_a_call_in_flight(member, context, fake
 
 async def test_concurrent_calls_are_limited(member, fake_model):
     for index in range(MAX_CONCURRENT_MODEL_CALLS + 3):
-        member.mailbox.deliver(subject=f"Update {index}")
+        member.mailbox.deliver_message(subject=f"Update {index}")
         fake_model.queue_responses(ScriptedResponse(task="triage", content_after_resume=""))
 
     sync_task = asyncio.create_task(member.sync_mail())
@@ -113,7 +113,7 @@ async def test_concurrent_calls_are_limited(member, fake_model):
 async def test_mail_beyond_one_batch_is_classified(member, fake_model):
     thread_count = MAX_DUE_EMAILS_PER_BATCH + 2
     for index in range(thread_count):
-        member.mailbox.deliver(subject=f"Update {index}")
+        member.mailbox.deliver_message(subject=f"Update {index}")
 
     await member.sync_mail()
 
@@ -124,7 +124,7 @@ async def test_mail_of_a_killed_job_is_classified_after_its_lease_expires(member
     async with context.database.write() as transaction:
         expires_at = get_utc_now() + timedelta(minutes=1)
         transaction.session.add(TriageLease(user_id=member.user_id, holder_id=uuid4(), expires_at=expires_at))
-    message = member.mailbox.deliver(text=REQUEST_TEXT)
+    message = member.mailbox.deliver_message(text=REQUEST_TEXT)
     await member.sync_mail()
 
     await run_recovery_after(context, timedelta(minutes=2))
@@ -136,7 +136,7 @@ async def test_mail_that_is_erased_while_it_waits_does_not_reach_the_model(membe
     held_response = ScriptedResponse(content={"group": "fyi", "reason": "Held."}, content_after_resume="")
     fake_model.queue_responses(*[held_response] * MAX_CONCURRENT_MODEL_CALLS)
     for _ in range(MAX_CONCURRENT_MODEL_CALLS + 1):
-        member.mailbox.deliver()
+        member.mailbox.deliver_message()
     sync_task = asyncio.create_task(member.sync_mail())
     await wait_until(lambda: fake_model.request_count == MAX_CONCURRENT_MODEL_CALLS)
 

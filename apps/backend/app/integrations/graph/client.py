@@ -75,15 +75,17 @@ class GraphClient:
         request.extensions["timeout"] = REQUEST_TIMEOUT.as_dict()
         request.headers["Prefer"] = build_prefer_header(request.headers.get("Prefer"))
         access_token = await self._load_access_token()
-        response = await self._send(request, access_token, stream=stream)
+        response = await self._send_request(request, access_token, stream=stream)
         if response.status_code == httpx.codes.UNAUTHORIZED:
             access_token = await self._load_access_token(rejected_token=access_token)
-            response = await self._send(request, access_token, stream=stream)
+            response = await self._send_request(request, access_token, stream=stream)
         if not response.is_success:
             raise create_response_error(response)
         return response
 
-    async def _send(self, request: httpx.Request, access_token: str, *, stream: bool) -> httpx.Response:
+    async def _send_request(
+        self, request: httpx.Request, access_token: str, *, stream: bool
+    ) -> httpx.Response:
         request.headers["Authorization"] = f"Bearer {access_token}"
         try:
             async with self._request_slots:
@@ -123,7 +125,7 @@ def build_message_path(message_id: str) -> str:
 def parse_response(response: httpx.Response, resource_class: type[Resource]) -> Resource:
     try:
         # Pydantic's JSON parser rejects a whole page for one lone surrogate; the standard one accepts it.
-        return resource_class.model_validate(json.loads(response.text))
+        return resource_class.model_validate(json.loads(response.content.decode(errors="replace")))
     except ValueError:
         # The cause is dropped because a validation error quotes its input, which is mail.
         raise GraphUnavailableError(f"Graph's response is not a valid {resource_class.__name__}") from None

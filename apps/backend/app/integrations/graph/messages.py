@@ -25,11 +25,12 @@ def build_delta_path(folder_id: str, received_since: datetime) -> str:
     return f"/me/mailFolders/{folder_id}/messages/delta?{query}"
 
 
-def build_message_list_path(folder_id: str, received_since: datetime, received_until: datetime) -> str:
-    range_filter = (
-        f"receivedDateTime ge {format_timestamp(received_since)}"
-        f" and receivedDateTime le {format_timestamp(received_until)}"
-    )
+def build_message_list_path(
+    folder_id: str, received_since: datetime, received_until: datetime | None = None
+) -> str:
+    range_filter = f"receivedDateTime ge {format_timestamp(received_since)}"
+    if received_until:
+        range_filter += f" and receivedDateTime le {format_timestamp(received_until)}"
     query = _encode_message_query({"$filter": range_filter, "$top": str(PAGE_SIZE)})
     return f"/me/mailFolders/{folder_id}/messages?{query}"
 

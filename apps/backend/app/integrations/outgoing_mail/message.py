@@ -64,13 +64,14 @@ def build_mime(message: OutgoingMessage) -> EmailMessage:
 
 
 def _set_headers(mime: EmailMessage, message: OutgoingMessage) -> None:
-    mime["From"] = Address(" ".join(message.sender_name.split()), addr_spec=message.sender_address)
+    # The header parser would decode text that resembles an RFC 2047 encoded word, line breaks included.
+    sender_name = " ".join(message.sender_name.replace("=?", "= ?").split())
+    mime["From"] = Address(sender_name, addr_spec=message.sender_address)
     if message.to:
         mime["To"] = ", ".join(message.to)
     if message.cc:
         mime["Cc"] = ", ".join(message.cc)
     if "=?" in message.subject:
-        # The header parser would decode subject text that resembles an RFC 2047 encoded word.
         mime.set_raw("Subject", Header(message.subject, "utf-8", header_name="Subject").encode())
     else:
         mime["Subject"] = message.subject

@@ -54,7 +54,7 @@ async def _send_envelope(
     """One refused recipient fails the whole send, so that a message never reaches only some of them."""
     try:
         await client.connect()
-        await _authenticate(client, message.sender_address, get_access_token)
+        await _authenticate_client(client, message.sender_address, get_access_token)
         await client.mail(message.sender_address)
         for address in (*message.to, *message.cc, *message.bcc):
             await client.rcpt(address)
@@ -64,7 +64,9 @@ async def _send_envelope(
         raise SendDeferredError from error
 
 
-async def _authenticate(client: aiosmtplib.SMTP, address: str, get_access_token: AccessTokenProvider) -> None:
+async def _authenticate_client(
+    client: aiosmtplib.SMTP, address: str, get_access_token: AccessTokenProvider
+) -> None:
     # STARTTLS resets the session, so it needs a new greeting.
     await client.ehlo()
     try:

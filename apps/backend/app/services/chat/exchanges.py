@@ -49,6 +49,9 @@ async def store_exchange(
         if message is not None:
             return await _reuse_exchange(transaction, user, conversation_id, message, request.attempt)
 
+        # A replay must not restore deleted text. New text from another device restarts its conversation.
+        if await is_deleted(transaction, Message, request.id):
+            raise NotFoundError
         exchange = await _create_exchange(transaction, user, conversation_id, request)
         schedule_extraction(context, exchange.conversation)
         return exchange
@@ -66,9 +69,6 @@ async def _create_exchange(
         user_message_count=1,
     )
     if conversation is None:
-        # A replay must not restore a deleted conversation. New text from another device does.
-        if await is_deleted(transaction, Message, request.id):
-            raise NotFoundError
         title = build_title(request.content)
         conversation = Conversation(user_id=user.id, id=conversation_id, title=title, created_at=written_at)
     else:

@@ -1,13 +1,13 @@
 """Attachment metadata and downloads. Their content stays in the mailbox."""
 
 import mimetypes
-from collections.abc import AsyncIterator, Iterable
+from collections.abc import AsyncIterator, Sequence
 from contextlib import aclosing, asynccontextmanager
 from dataclasses import dataclass
 from uuid import UUID
 
 from app.context import AppContext
-from app.errors import NotFoundError
+from app.errors import AppError, NotFoundError
 from app.integrations.graph.attachments import open_attachment_stream
 from app.integrations.graph.errors import GraphNotFoundError
 from app.integrations.graph.resources import GraphAttachment
@@ -16,10 +16,18 @@ from app.services.mail.file_names import sanitize_content_type, sanitize_file_na
 from app.services.mail.graph_access import create_graph_client, translate_graph_errors
 from app.services.mail.inline_images import select_inline_images
 
+CLOUD_LINK_TYPE = "application/x-cloud-link"
+
 
 class AttachmentNotFoundError(NotFoundError):
     code = "attachment_not_found"
     message = "The message has no attachment with this id."
+
+
+class CloudLinkNotDownloadableError(AppError):
+    status_code = 409
+    code = "cloud_link_not_downloadable"
+    message = "The attachment is a link to a cloud file. Graph v1.0 returns neither its URL nor its content."
 
 
 @dataclass(frozen=True)
@@ -30,6 +38,10 @@ class AttachmentDownload:
 
 def describe_attachment(attachment: GraphAttachment) -> EmailAttachment:
     name, content_type = sanitize_file_name(attachment.name), attachment.content_type
+    if attachment.is_cloud_link:
+        return EmailAttachment(
+            id=attachment.id, name=name, content_type=CLOUD_LINK_TYPE, size=attachment.size
+        )
     if attachment.is_outlook_item:
         # Graph names an attached message after its subject, and returns its content as MIME.
         content_type = content_type or "message/rfc822"
@@ -40,11 +52,18 @@ def describe_attachment(attachment: GraphAttachment) -> EmailAttachment:
     return EmailAttachment(id=attachment.id, name=name, content_type=content_type, size=attachment.size)
 
 
-def describe_listed_attachments(attachments: Iterable[GraphAttachment], html: str) -> list[EmailAttachment]:
-    """Omit the images that the body shows, and cloud links, which have no content."""
-    files = [attachment for attachment in attachments if not attachment.is_cloud_link]
-    inline_ids = {image.id for image in select_inline_images(files, html)}
-    return [describe_attachment(file) for file in files if file.id not in inline_ids]
+def select_listed_attachments(attachments: Sequence[GraphAttachment], html: str) -> list[GraphAttachment]:
+    """Omit what the body already shows: its embedded images and its inline cloud links."""
+    images = select_inline_images(attachments, html)
+    return [
+        attachment
+        for attachment in attachments
+        if attachment not in images and not (attachment.is_cloud_link and attachment.is_inline)
+    ]
+
+
+def describe_listed_attachments(attachments: Sequence[GraphAttachment], html: str) -> list[EmailAttachment]:
+    return [describe_attachment(attachment) for attachment in select_listed_attachments(attachments, html)]
 
 
 @asynccontextmanager
@@ -57,6 +76,8 @@ async def open_attachment_download(
     attachment = next((attachment for attachment in attachments if attachment["id"] == attachment_id), None)
     if attachment is None:
         raise AttachmentNotFoundError
+    if attachment["content_type"] == CLOUD_LINK_TYPE:
+        raise CloudLinkNotDownloadableError
     with translate_graph_errors():
         try:
             graph = create_graph_client(context, user_id)

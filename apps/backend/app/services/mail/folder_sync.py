@@ -3,6 +3,7 @@
 from collections.abc import AsyncIterator
 
 import httpx
+from sqlmodel import func, select
 
 from app.integrations.graph.client import GraphClient
 from app.integrations.graph.errors import (
@@ -12,14 +13,19 @@ from app.integrations.graph.errors import (
     GraphNotFoundError,
     GraphRejectedError,
 )
-from app.integrations.graph.messages import PAGE_SIZE, MessagePage, fetch_message_page
-from app.models.emails import MailFolder
+from app.integrations.graph.messages import (
+    PAGE_SIZE,
+    MessagePage,
+    build_message_list_path,
+    fetch_message_page,
+)
+from app.models.emails import EmailItem, MailFolder
 from app.models.mail_sync import FolderCursor
 from app.models.users import User
 from app.services.mail.folder_cursors import advance_cursor, start_enumeration
 from app.services.mail.page_preparation import PreparedPage, prepare_page
 from app.services.mail.page_storage import store_page
-from app.services.mail.prefetching import prefetch
+from app.services.mail.prefetching import prefetch_items
 from app.services.mail.sync_lease import SyncLease
 
 # One run stops here and leaves the rest to a backfill job, so that mailboxes take turns on a worker.
@@ -33,12 +39,26 @@ async def sync_folder(lease: SyncLease, graph: GraphClient, folder: MailFolder, 
     if cursor is not None:
         if is_backfill and not cursor.has_more:
             return False
+        if not is_backfill and cursor.has_more and cursor.enumeration_id:
+            await _store_newest_messages(lease, graph, cursor)
         try:
             return await _store_pages(lease, graph, cursor, is_backfill=is_backfill)
         except GraphError as error:
             if not _is_cursor_unusable(error):
                 raise
     return await _store_pages(lease, graph, start_enumeration(lease.user_id, folder), is_backfill=is_backfill)
+
+
+async def _store_newest_messages(lease: SyncLease, graph: GraphClient, cursor: FolderCursor) -> None:
+    """Delta reports new mail only once the enumeration has ended, so until then the message list does."""
+    async with lease.context.database.read() as session:
+        user = await session.get_one(User, lease.user_id)
+        newest_received_at = await session.scalar(
+            select(func.max(EmailItem.received_at)).filter_by(user_id=user.id, folder=cursor.folder)
+        )
+    path = build_message_list_path(cursor.folder, newest_received_at or cursor.enumerated_since)
+    page = await fetch_message_page(graph, path)
+    await store_page(lease, await prepare_page(lease.context, graph, user, page.value, cursor))
 
 
 def _is_cursor_unusable(error: GraphError) -> bool:
@@ -50,8 +70,8 @@ async def _store_pages(
     lease: SyncLease, graph: GraphClient, cursor: FolderCursor, *, is_backfill: bool
 ) -> bool:
     async with (
-        prefetch(_download_pages(graph, cursor, is_backfill=is_backfill)) as downloads,
-        prefetch(_prepare_pages(lease, graph, downloads)) as pages,
+        prefetch_items(_download_pages(graph, cursor, is_backfill=is_backfill)) as downloads,
+        prefetch_items(_prepare_pages(lease, graph, downloads)) as pages,
     ):
         async for page in pages:
             await store_page(lease, page)

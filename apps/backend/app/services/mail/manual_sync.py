@@ -26,20 +26,18 @@ class SyncInProgressError(AppError):
 async def sync_mailbox_now(context: AppContext, user_id: UUID) -> MailSyncResult:
     """Return once new mail is stored, or once a backfill has stored its first page."""
     lease = await _wait_for_lease(context, user_id)
-    is_backfilling = lease is None or await run_sync(lease, is_backfill=False)
+    is_backfilling = await run_sync(lease, is_backfill=False)
     return MailSyncResult(synced_at=get_utc_now(), is_backfilling=is_backfilling)
 
 
-async def _wait_for_lease(context: AppContext, user_id: UUID) -> SyncLease | None:
-    """Return None during a backfill. Another sync is awaited, as it may predate the newest mail."""
+async def _wait_for_lease(context: AppContext, user_id: UUID) -> SyncLease:
+    """A running sync is awaited rather than joined, because it may predate the newest mail."""
     deadline = asyncio.get_running_loop().time() + LEASE_WAIT_SECONDS
     while asyncio.get_running_loop().time() < deadline:
         if lease := await acquire_sync_lease(context, user_id):
             return lease
         async with context.database.read() as session:
             state = await session.get(MailboxSync, user_id)
-        if state and state.lease_id and state.is_backfill_lease:
-            return None
         if state and not state.lease_id and state.locked_until > get_utc_now():
             remaining_seconds = (state.locked_until - get_utc_now()).total_seconds()
             raise MailboxThrottledError(retry_after_seconds=math.ceil(remaining_seconds))

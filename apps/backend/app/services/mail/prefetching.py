@@ -7,7 +7,7 @@ Item = TypeVar("Item")
 
 
 @asynccontextmanager
-async def prefetch(items: AsyncIterator[Item]) -> AsyncIterator[AsyncIterator[Item]]:
+async def prefetch_items(items: AsyncIterator[Item]) -> AsyncIterator[AsyncIterator[Item]]:
     """Provide `items`, producing the next one while the caller works on the current one."""
 
     async def produce_item() -> Item | None:

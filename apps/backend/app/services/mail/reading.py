@@ -22,7 +22,7 @@ from app.services.mail.inline_images import (
 from app.services.mail.updates import EmailNotFoundError
 from app.services.mail_content import sanitize_mail_html
 
-# The text is worth more than its images, so a slow or throttled Graph does not hold it back.
+# After this timeout the text is returned without its images.
 ATTACHMENT_TIMEOUT_SECONDS = 8
 
 logger = structlog.get_logger()

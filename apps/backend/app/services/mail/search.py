@@ -15,7 +15,7 @@ from app.services.mail.search_terms import build_any_keyword_query
 RANKED_MATCH_COUNT = 300
 
 
-def build_match_condition(query: str | BindParameter[str]) -> ColumnElement[bool]:
+def build_match_condition(query: BindParameter[str]) -> ColumnElement[bool]:
     return col(EmailSearchEntry.vector).bool_op("@@")(cast(query, TSQUERY))
 
 

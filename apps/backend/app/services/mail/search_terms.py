@@ -52,5 +52,5 @@ def _build_keyword_term(keyword: str) -> str:
 def _split_words(text: str) -> list[str]:
     """Return each distinct word once, without case or accents."""
     # Most words of a long text repeat, so removing repetitions first saves most of the folding.
-    words = split_words(" ".join(dict.fromkeys(text.split())))
-    return list(dict.fromkeys(word[:MAX_WORD_LENGTH].translate(LETTER_REPLACEMENTS) for word in words))
+    folded_text = " ".join(split_words(" ".join(dict.fromkeys(text.split())))).translate(LETTER_REPLACEMENTS)
+    return list(dict.fromkeys(word[:MAX_WORD_LENGTH] for word in folded_text.split()))

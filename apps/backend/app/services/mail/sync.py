@@ -24,7 +24,7 @@ from app.services.mail.graph_access import (
     translate_graph_errors,
 )
 from app.services.mail.read_states import find_pending_read_state, push_read_states
-from app.services.mail.sync_lease import SyncLease, acquire_sync_lease
+from app.services.mail.sync_lease import SyncInterruptedError, SyncLease, acquire_sync_lease
 
 SYNC_INTERVAL = timedelta(minutes=5)
 RETRY_DELAY = timedelta(seconds=30)
@@ -71,6 +71,8 @@ async def _run_sync_job(context: AppContext, user_id: UUID, *, is_backfill: bool
         return
     try:
         await run_sync(lease, is_backfill=is_backfill)
+    except SyncInterruptedError:
+        logger.info("mailbox_sync_interrupted", user_id=str(user_id))
     except AppError as error:
         logger.warning("mailbox_sync_failed", user_id=str(user_id), code=error.code)
 
@@ -96,7 +98,7 @@ async def run_sync(lease: SyncLease, *, is_backfill: bool) -> bool:
     if has_more:
         await context.jobs.enqueue(JobRequest(backfill_mailbox, (user_id,)))
     elif is_backfill:
-        # Mail that arrived during the backfill is reported only by the next delta round.
+        # Changes made during the backfill are reported only by the next delta round.
         await context.jobs.enqueue(JobRequest(sync_mailbox, (user_id,)))
     if await find_pending_read_state(context, user_id):
         await context.jobs.enqueue(JobRequest(push_read_states, (user_id,)))

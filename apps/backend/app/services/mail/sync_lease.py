@@ -36,14 +36,14 @@ class SyncLease:
     async def write(self) -> AsyncIterator[Transaction]:
         """A transaction that changes no feed row, and commits only while the lease is valid."""
         async with self.context.database.write() as transaction:
-            await self._renew(transaction)
+            await self._renew_lease(transaction)
             yield transaction
 
     @asynccontextmanager
     async def write_for_user(self) -> AsyncIterator[UserTransaction]:
         """A transaction for feed rows, which commits only while the lease is valid."""
         async with self.context.database.write_for_user(self.user_id) as transaction:
-            await self._renew(transaction)
+            await self._renew_lease(transaction)
             yield transaction
 
     async def release(self, *, next_sync_delay: timedelta, lock_duration: timedelta = timedelta()) -> None:
@@ -55,7 +55,7 @@ class SyncLease:
                 .values(lease_id=None, locked_until=now + lock_duration, next_sync_at=now + next_sync_delay)
             )
 
-    async def _renew(self, transaction: Transaction) -> None:
+    async def _renew_lease(self, transaction: Transaction) -> None:
         is_connected = select(MailConnection.user_id).where(
             MailConnection.user_id == self.user_id, col(MailConnection.encrypted_refresh_token).is_not(None)
         )
@@ -76,8 +76,14 @@ class SyncLease:
 async def acquire_sync_lease(
     context: AppContext, user_id: UUID, *, is_backfill: bool = False
 ) -> SyncLease | None:
-    """Return None while another sync holds the lease, or while Graph's Retry-After lasts."""
+    """Return None while another sync holds the lease, or while Graph's Retry-After lasts.
+
+    A sync for new mail takes over the lease of a backfill, which resumes at its stored cursor afterwards.
+    """
     now = get_utc_now()
+    is_available = col(MailboxSync.locked_until) <= now
+    if not is_backfill:
+        is_available |= col(MailboxSync.is_backfill_lease) & col(MailboxSync.lease_id).is_not(None)
     # The scheduler resumes the sync at next_sync_at if this process dies while it holds the lease.
     values = {
         "lease_id": uuid4(),
@@ -89,9 +95,7 @@ async def acquire_sync_lease(
         result = await transaction.session.exec(
             insert(MailboxSync)
             .values(user_id=user_id, **values)
-            .on_conflict_do_update(
-                index_elements=["user_id"], set_=values, where=col(MailboxSync.locked_until) <= now
-            )
+            .on_conflict_do_update(index_elements=["user_id"], set_=values, where=is_available)
             .returning(col(MailboxSync.lease_id))
         )
     lease_id = result.scalar()

@@ -36,7 +36,9 @@ async def apply_thread_rules(transaction: UserTransaction, new_emails: Sequence[
         if email.snoozed_until is None and email.follow_up_at is None:
             continue
         successors = [
-            other for other in personal_emails if new_ids & {email.id, other.id} and _follows(other, email)
+            other
+            for other in personal_emails
+            if new_ids & {email.id, other.id} and _is_successor(other, email)
         ]
         if email.snoozed_until and any(successor.folder is MailFolder.INBOX for successor in successors):
             email.snoozed_until = None
@@ -112,7 +114,7 @@ def _is_ancestor(email: EmailItem, descendant: EmailItem) -> bool:
     )
 
 
-def _follows(email: EmailItem, predecessor: EmailItem) -> bool:
+def _is_successor(email: EmailItem, predecessor: EmailItem) -> bool:
     is_later_in_thread = (
         email.thread_id == predecessor.thread_id and email.received_at > predecessor.received_at
     )

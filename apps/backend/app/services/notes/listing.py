@@ -1,7 +1,6 @@
-from datetime import datetime
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import AwareDatetime, BaseModel
 from sqlalchemy import tuple_
 from sqlmodel import col, select
 
@@ -15,7 +14,7 @@ PAGE_SIZE = 100
 
 
 class NoteCursor(BaseModel):
-    updated_at: datetime
+    updated_at: AwareDatetime
     id: UUID
 
 

@@ -14,7 +14,7 @@ from app.integrations.outgoing_mail.message import OutgoingAttachment, OutgoingM
 from app.integrations.outgoing_mail.transport import SendRejectedError
 from app.models.drafts import Draft, SendFailure
 from app.models.users import User
-from app.services.mail.attachments import describe_attachment
+from app.services.mail.attachments import describe_attachment, select_listed_attachments
 from app.services.mail.graph_access import create_graph_client
 from app.services.mail.inline_images import has_inline_images, select_inline_images
 from app.services.mail_content import convert_html_to_text
@@ -86,10 +86,12 @@ async def _copy_attachments(
     """Return the inline images of the quoted text and, for a forward, the original's files."""
     if not (draft.forward_email_id or has_inline_images(quoted_html)):
         return []
-    attachments = [item for item in await fetch_attachments(graph, original_id) if not item.is_cloud_link]
+    attachments = await fetch_attachments(graph, original_id)
     images = select_inline_images(attachments, quoted_html)
-    omitted_ids = {*draft.excluded_attachment_ids, *(image.id for image in images)}
-    files = [item for item in attachments if draft.forward_email_id and item.id not in omitted_ids]
+    listed_files = select_listed_attachments(attachments, quoted_html) if draft.forward_email_id else []
+    files = [file for file in listed_files if file.id not in draft.excluded_attachment_ids]
+    if any(file.is_cloud_link for file in files):
+        raise SendRejectedError(SendFailure.CLOUD_LINK_NOT_FORWARDED)
     upload_bytes = sum(len(upload.content) for upload in message.attachments)
     if upload_bytes + sum(file.size for file in files) > MAX_ATTACHMENT_BYTES:
         raise SendRejectedError(SendFailure.TOO_LARGE)
@@ -108,4 +110,6 @@ async def _copy_attachments(
 
 def _escape_message_id(message_id: str) -> str:
     """Return a Message-ID or Content-ID that the sender chose without its brackets, safe for a header."""
-    return quote(message_id.strip().strip("<>"), safe=MESSAGE_ID_PUNCTUATION)
+    escaped_id = quote(message_id.strip().strip("<>"), safe=MESSAGE_ID_PUNCTUATION)
+    # "=?" starts an RFC 2047 encoded word, which the email package decodes, line breaks included.
+    return escaped_id.replace("=?", "=%3F")

@@ -7,13 +7,15 @@ from uuid import UUID
 from app.clock import get_utc_now
 from app.context import AppContext
 from app.errors import AppError, NotFoundError
+from app.integrations.graph.errors import GraphError
 from app.models.drafts import Draft, DraftStatus
+from app.models.users import User
 from app.schemas.drafts import DraftSend
 from app.services.mail.manual_sync import sync_mailbox_now
 from app.services.mail_content import sanitize_rich_text
 from app.services.rate_limits import RateLimit, enforce_rate_limit
 from app.services.sending.delivery import deliver_draft
-from app.services.sending.originals import has_later_received_email, require_known_email
+from app.services.sending.originals import has_later_received_email, load_original, require_known_email
 from app.services.sending.retention import erase_draft_content
 from app.services.sending.status import set_status
 from app.services.sending.uploads import MAX_ATTACHMENT_BYTES, AttachmentsTooLargeError, list_uploads
@@ -22,33 +24,33 @@ SEND_RATE_LIMIT = RateLimit("send", 300, timedelta(minutes=10))
 AWAITING_USER_STATUSES = {DraftStatus.FAILED, DraftStatus.HELD, DraftStatus.UNCONFIRMED}
 
 
-async def request_send(context: AppContext, user_id: UUID, request: DraftSend) -> Draft:
+async def request_send(context: AppContext, user: User, request: DraftSend) -> Draft:
     """Start request.attempt of the draft. A replay only returns the draft's status."""
     async with context.database.read() as session:
-        stored_draft = await session.get(Draft, (user_id, request.id))
+        stored_draft = await session.get(Draft, (user.id, request.id))
     if stored_draft and not _accepts_attempt(stored_draft, request.attempt):
         return stored_draft
 
-    await enforce_rate_limit(context, SEND_RATE_LIMIT, user_id)
-    await _validate_references(context, user_id, request)
-    is_held = await _has_unseen_mail(context, user_id, request.last_seen_email_id)
+    await enforce_rate_limit(context, SEND_RATE_LIMIT, user.id)
+    await _validate_references(context, user.id, request)
+    is_held = await _has_unseen_mail(context, user, request.last_seen_email_id)
     draft = Draft(
         **request.model_dump(exclude={"body_html", "last_seen_email_id"}),
-        user_id=user_id,
+        user_id=user.id,
         body_html=sanitize_rich_text(request.body_html),
         status=DraftStatus.HELD if is_held else DraftStatus.SENDING,
         due_at=None if is_held else get_utc_now(),
     )
 
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.write_for_user(user.id) as transaction:
         # A concurrent request may have started this attempt before the user's lock was taken.
-        stored_draft = await transaction.session.get(Draft, (user_id, request.id))
+        stored_draft = await transaction.session.get(Draft, (user.id, request.id))
         if stored_draft and not _accepts_attempt(stored_draft, request.attempt):
             return stored_draft
         draft = await transaction.session.merge(draft)
         transaction.save(draft)
         if not is_held:
-            transaction.enqueue(deliver_draft, user_id, draft.id)
+            transaction.enqueue(deliver_draft, user.id, draft.id)
     return draft
 
 
@@ -78,10 +80,15 @@ async def _validate_references(context: AppContext, user_id: UUID, request: Draf
         raise AttachmentsTooLargeError(size)
 
 
-async def _has_unseen_mail(context: AppContext, user_id: UUID, last_seen_email_id: str | None) -> bool:
+async def _has_unseen_mail(context: AppContext, user: User, last_seen_email_id: str | None) -> bool:
     if last_seen_email_id is None:
         return False
     # The stored thread can be a sync interval old. If the sync fails, the stored thread decides.
     with suppress(AppError):
-        await sync_mailbox_now(context, user_id)
-    return await has_later_received_email(context, user_id, last_seen_email_id)
+        await sync_mailbox_now(context, user.id)
+    try:
+        # The message that the user saw last may have been archived since, so that only Graph has it.
+        last_seen = await load_original(context, user, last_seen_email_id)
+    except (AppError, GraphError):
+        return False
+    return last_seen is not None and await has_later_received_email(context, last_seen.email)

@@ -53,18 +53,15 @@ async def load_original(context: AppContext, user: User, email_id: str) -> Origi
     return Original(rows.email, rows.body.html)
 
 
-async def has_later_received_email(context: AppContext, user_id: UUID, email_id: str) -> bool:
+async def has_later_received_email(context: AppContext, email: EmailItem) -> bool:
+    # Graph's times are whole seconds; within one, a reply's index sorts after its parent's.
+    is_later = tuple_(col(EmailItem.received_at), col(EmailItem.conversation_index)) > tuple_(
+        literal(email.received_at), literal(email.conversation_index)
+    )
     async with context.database.read() as session:
-        email = await session.get(EmailItem, (user_id, email_id))
-        if email is None:
-            return False
-        # Graph's times are whole seconds; within one, a reply's index sorts after its parent's.
-        is_later = tuple_(col(EmailItem.received_at), col(EmailItem.conversation_index)) > tuple_(
-            literal(email.received_at), literal(email.conversation_index)
-        )
         later_email_id = await session.scalar(
             select(EmailItem.id)
-            .where(EmailItem.user_id == user_id, EmailItem.thread_id == email.thread_id)
+            .where(EmailItem.user_id == email.user_id, EmailItem.thread_id == email.thread_id)
             .where(EmailItem.folder == MailFolder.INBOX, is_later)
             .limit(1)
         )

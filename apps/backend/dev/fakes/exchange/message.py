@@ -29,6 +29,7 @@ class Attachment(CamelCaseModel):
     content_type: str = "application/octet-stream"
     content_id: str | None = None
     """Is set only on an inline attachment, which the body references as `cid:`."""
+    is_cloud_link: bool = False
 
 
 class Message(CamelCaseModel):

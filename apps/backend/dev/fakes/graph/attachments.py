@@ -63,6 +63,8 @@ async def get_attachment(call: Call, message_id: str, attachment_id: str) -> Jso
 @router.get("/me/messages/{message_id}/attachments/{attachment_id}/$value")
 async def get_attachment_content(call: Call, message_id: str, attachment_id: str) -> Response:
     attachment = find_attachment(call, message_id, attachment_id)
+    if attachment.is_cloud_link:
+        raise GraphError(405, "ErrorInvalidRequest", "A reference attachment has no content.")
     return Response(attachment.content, media_type=attachment.content_type)
 
 

@@ -71,6 +71,8 @@ def serialize_attachment(attachment: Attachment, select: str = "") -> JsonObject
     }
     resource = apply_select(properties, select)
     content_id = resource.pop(CONTENT_ID_PROPERTY, None)
+    if attachment.is_cloud_link:
+        return {"@odata.type": "#microsoft.graph.referenceAttachment", **resource}
     if attachment.content_type == "message/rfc822":
         return {"@odata.type": "#microsoft.graph.itemAttachment", **resource}
     if not select:
