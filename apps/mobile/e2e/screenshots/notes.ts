@@ -97,7 +97,7 @@ scene('notes: editor', async ({ page, member, network, openApp, capture }) => {
   );
   await getNoteBody(page).press('End');
   await page.keyboard.type(' ');
-  await expect(page.getByText('Saved on this phone')).toBeVisible();
+  await expect(page.getByText('Saved on this phone ·')).toBeVisible();
   await capture('note-editor-offline');
 
   await network.setOffline(false);

@@ -25,6 +25,8 @@ export function useAutosave<Value>(save: (value: Value) => void) {
       dispatch(removeListener(signOutListener));
       subscription.remove();
       scheduleSave.flush();
+      // `flush` leaves the timer running.
+      scheduleSave.cancel();
     };
   }, [dispatch, scheduleSave]);
 
