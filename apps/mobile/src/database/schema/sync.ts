@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { FeedRecord, LocalChange, Resource } from '@/types/feed';
@@ -15,6 +16,9 @@ export const serverRecords = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.resource, table.id] }),
     index('server_records_by_version').on(table.version),
+    index('server_records_deleted')
+      .on(table.resource)
+      .where(sql`record is null`),
   ],
 );
 
