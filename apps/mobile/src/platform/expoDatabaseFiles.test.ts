@@ -13,7 +13,7 @@ function mockNativeDatabase() {
   let isLocked = false;
   const database = {
     execAsync: jest.fn(),
-    prepareAsync: async () => statement,
+    prepareAsync: jest.fn(async () => statement),
     async withExclusiveTransactionAsync(task: (transaction: unknown) => Promise<void>) {
       if (isLocked) throw new Error('database is locked');
       isLocked = true;
@@ -22,7 +22,7 @@ function mockNativeDatabase() {
     },
   };
   jest.mocked(openDatabaseAsync).mockResolvedValue(database as unknown as SQLiteDatabase);
-  return { statement };
+  return { database, statement };
 }
 
 it('runs concurrent transactions one after the other', async () => {
@@ -41,4 +41,33 @@ it('finalizes a statement that fails', async () => {
   await Promise.allSettled([connection.execute('SELECT 1', [])]);
 
   expect(statement.finalizeAsync).toHaveBeenCalled();
+});
+
+it('prepares a repeated query once', async () => {
+  const { database } = mockNativeDatabase();
+  const connection = await expoDatabaseFiles.open('test.db');
+  await connection.execute('SELECT 1', []);
+
+  await connection.execute('SELECT 1', []);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(1);
+});
+
+it('does not share a statement between concurrent queries', async () => {
+  const { database } = mockNativeDatabase();
+  const connection = await expoDatabaseFiles.open('test.db');
+  await connection.execute('SELECT 1', []);
+
+  await Promise.all([connection.execute('SELECT 1', []), connection.execute('SELECT 1', [])]);
+
+  expect(database.prepareAsync).toHaveBeenCalledTimes(2);
+});
+
+it('finalizes the oldest statement past 100 distinct queries', async () => {
+  const { statement } = mockNativeDatabase();
+  const connection = await expoDatabaseFiles.open('test.db');
+
+  for (let value = 0; value <= 100; value += 1) await connection.execute(`SELECT ${value}`, []);
+
+  expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
 });
