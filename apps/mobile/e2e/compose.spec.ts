@@ -1,5 +1,4 @@
 import {
-  getButton,
   getField,
   openMailboxList,
   openThread,
@@ -8,6 +7,7 @@ import {
   writeNewMail,
 } from './support/compose';
 import { expect, openTab, test } from './support/fixtures';
+import { getButton, getThreadRow } from './support/inbox';
 
 const BUDGET_MAIL = { subject: 'Lisbon budget', text: 'Can you approve the revised total?' };
 
@@ -55,6 +55,57 @@ test('Reply all reaches the other recipients in the same thread', async ({
       `In-Reply-To: ${messageId}`,
     ]),
   );
+});
+
+test.describe('Reply with AI on group mail', () => {
+  test.beforeEach(async ({ page, member, openApp }) => {
+    await member.deliverMail({ ...BUDGET_MAIL, cc: 'Jonas Weber <jonas@partner.example>' });
+    await member.syncMail();
+    await openApp('/inbox');
+    await openThread(page, BUDGET_MAIL.subject);
+    await getButton(page, 'Reply with AI').click();
+    await getButton(page, 'Accept').click();
+  });
+
+  test('answers everyone', async ({ page, member }) => {
+    await getButton(page, 'Send').click();
+
+    expect(await waitForDelivery(member)).toContain('\r\nCc: jonas@partner.example');
+  });
+
+  test('can be narrowed to the sender', async ({ page, member }) => {
+    await getButton(page, 'Answer the sender only').click();
+    await getButton(page, 'Send').click();
+
+    expect(await waitForDelivery(member)).not.toContain('\r\nCc: jonas@partner.example');
+  });
+});
+
+test.describe('a written reply', () => {
+  test.beforeEach(async ({ page, member, openApp }) => {
+    await member.deliverMail(BUDGET_MAIL);
+    await member.syncMail();
+    await openApp('/inbox');
+    await openThread(page, BUDGET_MAIL.subject);
+    await getButton(page, 'Reply').click();
+    await getField(page, 'Message').fill('Approved.');
+  });
+
+  test('reopens from its thread after it is closed', async ({ page }) => {
+    await getButton(page, 'Close').click();
+    await expect(getField(page, 'Message')).toBeHidden();
+
+    await getButton(page, 'Draft, Approved.').click();
+
+    await expect(getField(page, 'Message')).toHaveText('Approved.');
+  });
+
+  test('labels its thread Replied once it is sent', async ({ page }) => {
+    await getButton(page, 'Send').click();
+    await getButton(page, 'Back').click();
+
+    await expect(getThreadRow(page, BUDGET_MAIL.subject)).toContainText('Replied', SEND_TIMEOUT);
+  });
 });
 
 test('Forward carries the original’s attachment', async ({ page, member, openApp }) => {

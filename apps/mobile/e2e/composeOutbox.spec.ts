@@ -2,7 +2,6 @@ import { randomBytes } from 'node:crypto';
 
 import {
   attachFile,
-  getButton,
   getField,
   openMailboxList,
   openThread,
@@ -11,6 +10,7 @@ import {
   writeNewMail,
 } from './support/compose';
 import { expect, test } from './support/fixtures';
+import { getButton } from './support/inbox';
 
 test('Undo reopens the message, and only its correction is delivered', async ({
   page,

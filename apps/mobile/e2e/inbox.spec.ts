@@ -1,10 +1,11 @@
 import { expect, openTab, test } from './support/fixtures';
-import { longPress, swipeRow } from './support/gestures';
+import { swipeRow } from './support/gestures';
 import {
   BUDGET_REQUEST,
   OFFICE_UPDATE,
   SURVEY_REQUEST,
   chooseMailboxAction,
+  deliverUnansweredQuestion,
   getThreadRow,
   listServerSubjects,
   pressButton,
@@ -78,6 +79,19 @@ test('Done advances to the next thread', async ({ page, member, openApp }) => {
   await expect(page.getByRole('heading', { name: SURVEY_REQUEST.subject })).toBeVisible();
 });
 
+test('Undo after Done returns to the thread', async ({ page, member, openApp }) => {
+  await seedMailbox(member, [BUDGET_REQUEST, SURVEY_REQUEST]);
+  await openApp('/inbox');
+  await expect(getThreadRow(page, SURVEY_REQUEST.subject)).toBeVisible();
+  await getThreadRow(page, BUDGET_REQUEST.subject).click();
+  await pressButton(page, 'Mark done');
+  await expect(page.getByRole('heading', { name: SURVEY_REQUEST.subject })).toBeVisible();
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByRole('heading', { name: BUDGET_REQUEST.subject })).toBeVisible();
+});
+
 test('Mark all FYI done reaches the server', async ({ page, member, openApp }) => {
   await seedMailbox(member, [OFFICE_UPDATE, { ...OFFICE_UPDATE, subject: 'New lifts' }]);
   await openApp('/inbox');
@@ -86,6 +100,31 @@ test('Mark all FYI done reaches the server', async ({ page, member, openApp }) =
   await pressButton(page, 'Mark all FYI done');
 
   await expect.poll(() => listServerSubjects(member, 'fyi')).toEqual([]);
+});
+
+test('Undo restores every thread after Mark all FYI done', async ({ page, member, openApp }) => {
+  await seedMailbox(member, [OFFICE_UPDATE, { ...OFFICE_UPDATE, subject: 'New lifts' }]);
+  await openApp('/inbox');
+  await selectSegment(page, 'FYI');
+  await pressButton(page, 'Mark all FYI done');
+  await expect(page.getByRole('heading', { name: 'All caught up' })).toBeVisible();
+
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByText('2 updates')).toBeVisible();
+});
+
+test('the offer of a sender rule does not move the list', async ({ page, member, openApp }) => {
+  await seedMailbox(member, [BUDGET_REQUEST, SURVEY_REQUEST]);
+  await openApp('/inbox');
+  await expect(page.getByRole('button', { name: /^Today/ })).toBeVisible();
+  const firstRow = getThreadRow(page, BUDGET_REQUEST.subject);
+  const expectedBox = await firstRow.boundingBox();
+
+  await swipeRow(getThreadRow(page, SURVEY_REQUEST.subject), 'left');
+
+  await expect(page.getByRole('button', { name: 'Always for this sender' })).toBeVisible();
+  expect(await firstRow.boundingBox()).toEqual(expectedBox);
 });
 
 test('"Always for this sender" sorts the next mail by the rule', async ({
@@ -122,33 +161,6 @@ test('a sender rule can be deleted in Settings', async ({ page, member, openApp 
   await expect(page.getByRole('heading', { name: 'No rules yet' })).toBeVisible();
 });
 
-test('archiving in Outlook clears the thread', async ({ page, member, openApp }) => {
-  const { id } = await member.deliverMail(BUDGET_REQUEST);
-  await openApp('/inbox');
-  await expect(getThreadRow(page, BUDGET_REQUEST.subject)).toBeVisible();
-
-  await member.changeInOutlook(id, { mailFolderId: 'archive' });
-  await chooseMailboxAction(page, 'Refresh');
-
-  await expect(page.getByRole('heading', { name: 'Inbox zero' })).toBeVisible();
-});
-
-test('new mail reopens a done thread', async ({ page, member, openApp }) => {
-  const { messageId } = await member.deliverMail(BUDGET_REQUEST);
-  await openApp('/inbox');
-  await swipeRow(getThreadRow(page, BUDGET_REQUEST.subject), 'right');
-  await expect(page.getByRole('heading', { name: 'Inbox zero' })).toBeVisible();
-
-  await member.deliverMail({
-    ...BUDGET_REQUEST,
-    references: messageId,
-    text: 'Can you resend it?',
-  });
-  await member.syncMail();
-
-  await expect(getThreadRow(page, BUDGET_REQUEST.subject)).toContainText('Can you resend it?');
-});
-
 test('a new reply ends a snooze', async ({ page, member, openApp }) => {
   const { messageId } = await member.deliverMail(BUDGET_REQUEST);
   await openApp('/inbox');
@@ -168,9 +180,7 @@ test('an unanswered question offers an AI follow-up from Waiting', async ({
   member,
   openApp,
 }) => {
-  const date = new Date(Date.now() - 7 * 24 * 60 * 60_000);
-  const question = { ...SURVEY_REQUEST, from: member.email, to: SURVEY_REQUEST.from, date };
-  await member.deliverMail(question, 'sentitems');
+  await deliverUnansweredQuestion(member, SURVEY_REQUEST.subject);
   await openApp('/inbox');
   await chooseMailboxAction(page, 'Waiting');
   await getThreadRow(page, SURVEY_REQUEST.subject).click();
@@ -208,55 +218,4 @@ test('a background sync notifies, and a tap opens the thread', async ({
   });
 
   await expect(page.getByRole('heading', { name: BUDGET_REQUEST.subject })).toBeVisible();
-});
-
-test.describe('offline', () => {
-  test.beforeEach(async ({ page, member, openApp, network }) => {
-    await seedMailbox(member, [BUDGET_REQUEST, SURVEY_REQUEST]);
-    await openApp('/inbox');
-    await expect(getThreadRow(page, SURVEY_REQUEST.subject)).toBeVisible();
-    await network.setOffline(true);
-  });
-
-  test('search ignores case and accents', async ({ page }) => {
-    await pressButton(page, 'Search mail');
-
-    await page.getByRole('searchbox').fill('TOMAS cafe');
-
-    await expect(getThreadRow(page, SURVEY_REQUEST.subject)).toBeVisible();
-    await expect(getThreadRow(page, BUDGET_REQUEST.subject)).toBeHidden();
-  });
-
-  test('the inbox loads after a restart', async ({ page }) => {
-    await page.reload();
-
-    await expect(getThreadRow(page, BUDGET_REQUEST.subject)).toBeVisible();
-  });
-
-  test('a snooze until a custom time reconciles', async ({ page, member, network }) => {
-    const nextYear = new Date().getFullYear() + 1;
-    await getThreadRow(page, BUDGET_REQUEST.subject).click();
-    await pressButton(page, 'Snooze');
-    await pressButton(page, 'Pick a time');
-    await page.getByLabel('Date and time').fill(`${nextYear}-01-01T07:30`);
-    await pressButton(page, /^Snooze until/);
-    await expect(page.getByRole('heading', { name: SURVEY_REQUEST.subject })).toBeVisible();
-
-    await network.setOffline(false);
-
-    await expect
-      .poll(() => listServerSubjects(member, 'snoozed'))
-      .toEqual([BUDGET_REQUEST.subject]);
-  });
-
-  test('Done on a selection reconciles', async ({ page, member, network }) => {
-    await longPress(getThreadRow(page, BUDGET_REQUEST.subject));
-    await getThreadRow(page, SURVEY_REQUEST.subject).click();
-    await pressButton(page, 'Done');
-    await expect(page.getByText('2 threads marked done')).toBeVisible();
-
-    await network.setOffline(false);
-
-    await expect.poll(() => listServerSubjects(member, 'needs_action')).toEqual([]);
-  });
 });

@@ -75,6 +75,12 @@ test('only the reply above an Outlook header is expanded', async ({ openMail }) 
   await expect(body).toHaveText('Approved.');
 });
 
+test('Outlook’s default font is replaced by the app’s', async ({ openMail }) => {
+  const body = await openMail({ html: '<p style="font-family:Calibri">Approved.</p>' });
+
+  await expect(body.getByText('Approved.')).toHaveCSS('font-family', /^Poppins/);
+});
+
 test('quoted history expands on request', async ({ page, openMail }) => {
   await openMail({ html: OUTLOOK_REPLY });
 

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import {
   attachFile,
-  getButton,
   getField,
   openMailboxList,
   openThread,
@@ -10,6 +9,7 @@ import {
   writeNewMail,
 } from '../support/compose';
 import { longPress } from '../support/gestures';
+import { getButton } from '../support/inbox';
 import type { DeliveredMail, Member } from '../support/member';
 import { stallRequests } from '../support/requests';
 import { expect, scene } from '../support/screenshots';
@@ -64,6 +64,10 @@ scene('compose with AI', async ({ page, member, domain, openApp, capture }) => {
   await getButton(page, 'Send').click();
   await expect(page.getByText('Sending…')).toBeVisible();
   await capture('compose-undo');
+  await getButton(page, 'Undo').click();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, /^Draft, /)).toBeVisible();
+  await capture('thread-draft');
 });
 
 scene('compose a new message', async ({ page, member, domain, network, openApp, capture }) => {

@@ -1,15 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
 
 import { expect } from './fixtures';
-import { chooseMailboxAction, getThreadRow, selectSegment } from './inbox';
+import { chooseMailboxAction, getButton, getThreadRow, selectSegment } from './inbox';
 import type { Member } from './member';
 
 /** Covers the 5 s undo window, the job's pick-up and the provider's response. */
 export const SEND_TIMEOUT = { timeout: 30_000 };
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
 
 export function getField(page: Page, name: string): Locator {
   return page.getByRole('textbox', { name, exact: true });

@@ -1,4 +1,5 @@
 import { type Locator, type Page, expect } from '@playwright/test';
+import { subDays } from 'date-fns';
 
 import type { MailOptions, Member } from './member';
 
@@ -35,6 +36,13 @@ export async function seedMailbox(member: Member, mails: MailOptions[]): Promise
   await member.syncMail();
 }
 
+/** Adds a question that the member sent a week ago, so that it is listed in Waiting. */
+export async function deliverUnansweredQuestion(member: Member, subject: string): Promise<void> {
+  const { from: to, text } = SURVEY_REQUEST;
+  const question = { from: member.email, to, subject, text, date: subDays(new Date(), 7) };
+  await member.deliverMail(question, 'sentitems');
+}
+
 /** Call it before the app opens. The wait includes the launch, so only the test's timeout applies. */
 export function waitForMailSync(page: Page): Promise<unknown> {
   return page.waitForResponse('**/mail/sync', { timeout: 0 });
@@ -49,8 +57,12 @@ export function getMessageBody(page: Page): Locator {
   return page.frameLocator('iframe[title^="Message from"]').locator('body');
 }
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
 export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
+  await getButton(page, name).click();
 }
 
 export async function selectSegment(page: Page, name: 'Needs Action' | 'FYI' | 'All') {

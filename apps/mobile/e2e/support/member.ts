@@ -77,6 +77,11 @@ export class Member {
     await expect(await this.control.patch(path, { data: change })).toBeOK();
   }
 
+  async replyInOutlook(emailId: string, text: string): Promise<void> {
+    const path = `/control/mailboxes/${this.email}/messages/${encodeURIComponent(emailId)}/reply`;
+    await expect(await this.control.post(path, { data: { text } })).toBeOK();
+  }
+
   async addEvent(event: EventOptions): Promise<void> {
     const path = `/control/mailboxes/${this.email}/events`;
     await expect(await this.control.post(path, { data: event })).toBeOK();

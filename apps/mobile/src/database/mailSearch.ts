@@ -1,4 +1,4 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { uniq, uniqBy } from 'es-toolkit';
 
 import type { EmailItem } from '@/types/feed';
@@ -8,6 +8,7 @@ import { foldSearchText, splitSearchTerms } from '@/utils/searchText';
 
 import type { Reader } from './localDatabase';
 import { emails, threads } from './schema/mail';
+import { containsTerm } from './searchConditions';
 import type { ThreadPage } from './threads';
 
 export function buildEmailSearchText(email: EmailItem): string {
@@ -29,9 +30,7 @@ export async function searchThreads(
   reader: Reader,
   { query, limit }: { query: string; limit: number },
 ): Promise<ThreadPage> {
-  const matches = splitSearchTerms(query).map(
-    (word) => sql`instr(${emails.searchText}, ${word}) > 0`,
-  );
+  const matches = splitSearchTerms(query).map((term) => containsTerm(emails.searchText, term));
   if (matches.length === 0) return { threads: [], hasMore: false };
 
   const rows = await reader

@@ -1,5 +1,5 @@
 import { getEmailBody } from '@/database/emailBodies';
-import { getEmail, listThreadEmails } from '@/database/emails';
+import { listThreadEmails } from '@/database/emails';
 import { listEventsOfDay } from '@/database/events';
 import type { Transaction } from '@/database/localDatabase';
 import { searchThreads } from '@/database/mailSearch';
@@ -51,7 +51,6 @@ export const mailApi = localApi.injectEndpoints({
     ),
     getMailCounts: build.query<MailCounts, void>(createLocalQuery([threads], countMail)),
     getNextThreadId: build.query(createLocalQuery([threads], findNextThreadId)),
-    getEmail: build.query(createLocalQuery([emails], getEmail)),
     listThreadEmails: build.query(createLocalQuery([emails], listThreadEmails)),
     getEmailBody: build.query(createLocalQuery([emailBodies], getEmailBody)),
     getThreadSummary: build.query(createLocalQuery([threadSummaries], getThreadSummary)),
@@ -67,11 +66,12 @@ export const mailApi = localApi.injectEndpoints({
         enqueueEmailUpdate(transaction, update, isUndoable),
       ),
     }),
-    markAllFyiDone: build.mutation<{ writeId: number; threadCount: number }, void>({
+    markAllFyiDone: build.mutation<{ writeId: number; threadCount: number } | null, void>({
       queryFn: withTransaction(async (transaction) => {
         const page = await listThreads(transaction, { list: 'fyi' });
         // A thread with unsorted mail could still turn out to need action.
         const sortedThreads = page.threads.filter((thread) => thread.pendingMessageCount === 0);
+        if (sortedThreads.length === 0) return null;
         const emailIds = sortedThreads.flatMap((thread) => thread.openEmailIds);
         const update = { emailIds, fields: { handled: true } };
         const writeId = await enqueueEmailUpdate(transaction, update, true);
@@ -108,7 +108,6 @@ export const {
   useSearchThreadsQuery,
   useGetMailCountsQuery,
   useGetNextThreadIdQuery,
-  useGetEmailQuery,
   useListThreadEmailsQuery,
   useGetEmailBodyQuery,
   useGetThreadSummaryQuery,

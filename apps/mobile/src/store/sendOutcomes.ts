@@ -1,54 +1,82 @@
 import type { ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 import { getTableName } from 'drizzle-orm';
 
-import type { Transaction } from '@/database/localDatabase';
+import { listThreadEmails } from '@/database/emails';
+import type { Reader, Transaction } from '@/database/localDatabase';
 import {
   deleteLocalDraft,
   listSettledDrafts,
+  type LocalDraft,
   type SettledDraft,
   updateLocalDraft,
 } from '@/database/localDrafts';
 import { drafts } from '@/database/schema/compose';
 import { removeAttachmentFiles } from '@/sync/draftFiles';
+import type { DraftContent } from '@/types/compose';
 import { isReply } from '@/utils/compose/draftContent';
+import { getFirstName } from '@/utils/text';
 
 import { localApi } from './baseApi';
 import { mailApi } from './mailApi';
 import { showToast } from './toasts';
 import type { AppDispatch, AppThunk, RootState, StoreExtra } from './types';
+import { showUndoToast } from './undoToast';
+
+interface SendOutcome extends SettledDraft {
+  completableEmailIds: string[];
+}
 
 function isFinished({ status }: SettledDraft): boolean {
   return status === 'sent' || status === 'discarded';
 }
 
+/** The messages that the reply answered, unless the user has marked them done since. */
+async function listCompletableEmailIds(reader: Reader, { content, answeredEmailIds }: LocalDraft) {
+  const emails = content.threadId ? await listThreadEmails(reader, content.threadId) : [];
+  return emails
+    .filter(({ id, handled }) => !handled && answeredEmailIds.includes(id))
+    .map(({ id }) => id);
+}
+
 /** Reading and clearing in one transaction reports each outcome once. */
-async function takeSettledDrafts(transaction: Transaction): Promise<SettledDraft[]> {
-  const settledDrafts = await listSettledDrafts(transaction);
-  for (const settledDraft of settledDrafts) {
-    const { id } = settledDraft.localDraft;
-    if (isFinished(settledDraft)) await deleteLocalDraft(transaction, id);
-    else await updateLocalDraft(transaction, id, { awaitedAttempt: null });
+async function takeSendOutcomes(transaction: Transaction): Promise<SendOutcome[]> {
+  const outcomes: SendOutcome[] = [];
+  for (const settledDraft of await listSettledDrafts(transaction)) {
+    const { localDraft } = settledDraft;
+    if (isFinished(settledDraft)) await deleteLocalDraft(transaction, localDraft.id);
+    else await updateLocalDraft(transaction, localDraft.id, { awaitedAttempt: null });
+    const completableEmailIds = await listCompletableEmailIds(transaction, localDraft);
+    outcomes.push({ ...settledDraft, completableEmailIds });
   }
-  return settledDrafts;
+  return outcomes;
+}
+
+/** Names the recipient, because the user may be reading another thread by now. */
+function describeSentMessage(content: DraftContent): string {
+  const result = isReply(content) ? 'Reply sent' : 'Message sent';
+  const [recipient] = content.recipients.to;
+  return recipient?.name ? `${result} to ${getFirstName(recipient.name)}` : result;
 }
 
 function markEmailsDone(emailIds: string[]): AppThunk {
   return (dispatch) => {
-    const update = { emailIds, fields: { handled: true }, isUndoable: false };
-    void dispatch(mailApi.endpoints.updateEmails.initiate(update, { track: false }));
-    dispatch(showToast({ message: 'Marked done' }));
+    const update = { emailIds, fields: { handled: true }, isUndoable: true };
+    void dispatch(mailApi.endpoints.updateEmails.initiate(update, { track: false })).then(
+      ({ data: writeId }) => {
+        if (writeId !== undefined) dispatch(showUndoToast('Marked done', writeId));
+      },
+    );
   };
 }
 
-function announceOutcome({ localDraft, status }: SettledDraft): AppThunk {
+function announceOutcome({ localDraft, status, completableEmailIds }: SendOutcome): AppThunk {
   return (dispatch) => {
-    const { content, answeredEmailIds } = localDraft;
     if (status === 'sent') {
-      const onPress = () => dispatch(markEmailsDone(answeredEmailIds));
+      const onPress = () => dispatch(markEmailsDone(completableEmailIds));
       dispatch(
         showToast({
-          message: isReply(content) ? 'Reply sent' : 'Message sent',
-          action: answeredEmailIds.length > 0 ? { label: 'Mark done', onPress } : undefined,
+          message: describeSentMessage(localDraft.content),
+          action: completableEmailIds.length > 0 ? { label: 'Mark done', onPress } : undefined,
         }),
       );
     } else if (status === 'held') {
@@ -77,15 +105,15 @@ export function listenForSendOutcomes(
       );
       if (!session || !hasDraftChanged) return;
 
-      for (const settledDraft of await session.database.write(takeSettledDrafts)) {
-        if (isFinished(settledDraft)) {
-          await removeAttachmentFiles(platform.files, settledDraft.localDraft.content.attachments);
+      for (const outcome of await session.database.write(takeSendOutcomes)) {
+        if (isFinished(outcome)) {
+          await removeAttachmentFiles(platform.files, outcome.localDraft.content.attachments);
         }
         // Replacing a toast would take its Undo away.
         while (hasToastAction(getState())) {
           await condition((_action, state) => !hasToastAction(state));
         }
-        if (extra.session === session) dispatch(announceOutcome(settledDraft));
+        if (extra.session === session) dispatch(announceOutcome(outcome));
       }
     },
   });

@@ -208,12 +208,28 @@ describe('outcome', () => {
     await waitFor(() => expect(getToast(app)?.actionLabel).toBe('Mark done'));
 
     app.store.dispatch(toastActionPressed(getToast(app)?.id ?? ''));
+    await waitFor(() => expect(getToast(app)?.actionLabel).toBe('Undo'));
+    emitAppState('background');
 
     await waitFor(() =>
       expect(app.server.findRequests('PATCH /mail')).toMatchObject([
         { body: { ids: ['email-1'], handled: true } },
       ]),
     );
+  });
+
+  test('Mark done is not offered for a thread that is already done', async () => {
+    const app = await startApp({ emails: [buildEmail()] });
+    await send(app, buildDraftContent(REPLY));
+    await app.synchronize();
+
+    await app.receive({
+      emails: [buildEmail({ handled: true, version: 2 })],
+      drafts: [buildDraft({ status: 'sent', version: 6 })],
+    });
+
+    await waitFor(() => expect(getToast(app)?.message).toBe('Reply sent'));
+    expect(getToast(app)?.actionLabel).toBeUndefined();
   });
 
   test('a failure is announced', async () => {

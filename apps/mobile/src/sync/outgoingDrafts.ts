@@ -15,6 +15,7 @@ import type { DraftContent, OutgoingDraft } from '@/types/compose';
 import type { Draft } from '@/types/feed';
 import { convertDraftToContent, isReply } from '@/utils/compose/draftContent';
 import { buildSendRequest } from '@/utils/compose/requests';
+import { isOpenEmail } from '@/utils/mail/threads';
 
 import { discardDraftOperation, sendDraftOperation, type SendPayload } from './operations/compose';
 import { cancelWrite, discardRejectedWrite, enqueueWrite, listWrites } from './outbox';
@@ -60,7 +61,7 @@ export async function queueSend(
     isReply(content) && content.threadId
       ? await listThreadEmails(transaction, content.threadId)
       : [];
-  const openEmails = threadEmails.filter(({ folder, handled }) => folder === 'inbox' && !handled);
+  const openEmails = threadEmails.filter(isOpenEmail);
 
   await saveLocalDraft(transaction, content);
   await updateLocalDraft(transaction, content.id, {

@@ -10,7 +10,8 @@ export interface Recipient {
 export type RecipientField = 'to' | 'cc' | 'bcc';
 export type RecipientLists = Record<RecipientField, Recipient[]>;
 
-export type ComposeMode = 'new' | 'reply' | 'replyAll' | 'forward';
+export type ReplyMode = 'reply' | 'replyAll';
+export type ComposeMode = 'new' | ReplyMode | 'forward';
 
 export interface ComposeParams {
   /** Opens this draft, or creates it with this id. */
@@ -19,7 +20,6 @@ export interface ComposeParams {
   /** The message to answer or forward. */
   emailId?: string;
   startWithAi?: boolean;
-  aiInstruction?: string;
   /** Text that the assistant wrote. */
   prefill?: { to?: string[]; subject?: string; bodyHtml?: string };
 }

@@ -35,6 +35,8 @@ export interface Thread {
   latest: EmailPreview;
   latestReceived: EmailPreview | null;
   latestSent: EmailPreview | null;
+  /** The newest message is the user's reply. */
+  isAnswered: boolean;
   messageCount: number;
   pendingMessageCount: number;
   attachmentCount: number;

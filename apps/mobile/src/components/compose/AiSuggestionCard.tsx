@@ -14,6 +14,7 @@ import {
 import { spacing } from '@/constants/layout';
 import type { AiAssistState, AiSuggestion, AiTone } from '@/hooks/compose/useAiAssist';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 import { convertRichTextToPlainText } from '@/utils/richText';
 
 const TONES: { tone: AiTone; label: string }[] = [
@@ -41,6 +42,8 @@ interface AiSuggestionCardProps {
 export function AiSuggestionCard({ state, onDismiss, ...actions }: AiSuggestionCardProps) {
   const { colors } = useTheme();
   const isGenerating = state.status === 'generating';
+  const title = state.suggestion ? 'Suggested draft' : 'No suggestion';
+  useVoiceOverAnnouncement(state.status === 'suggested' ? 'Suggested draft ready' : undefined);
 
   return (
     <Card style={[styles.card, { borderColor: `${colors.primary}66` }]}>
@@ -54,7 +57,7 @@ export function AiSuggestionCard({ state, onDismiss, ...actions }: AiSuggestionC
           color="primaryText"
           style={styles.title}
         >
-          {isGenerating ? 'Writing a draft…' : 'Suggested draft'}
+          {isGenerating ? 'Writing a draft…' : title}
         </Text>
         <IconButton icon="close" label="Dismiss suggestion" variant="muted" onPress={onDismiss} />
       </View>

@@ -19,6 +19,7 @@ import { ComposeFields } from './ComposeFields';
 import { DraftAttachments } from './DraftAttachments';
 import { FieldNote } from './FieldRow';
 import { OriginalPreview } from './OriginalPreview';
+import { ReplyAllToggle } from './ReplyAllToggle';
 import { SendConfirmationDialog } from './SendConfirmationDialog';
 import { SignaturePreview } from './SignaturePreview';
 
@@ -91,6 +92,12 @@ export function ComposeForm({ draft, params, onClose }: ComposeFormProps) {
           backIcon="close"
           onBack={onClose}
         >
+          <ReplyAllToggle
+            content={content}
+            original={original}
+            userAddress={userAddress}
+            updateContent={updateContent}
+          />
           <Button
             label="Send"
             icon="send"
@@ -126,6 +133,8 @@ export function ComposeForm({ draft, params, onClose }: ComposeFormProps) {
         contentContainerStyle={styles.content}
       >
         <ComposeFields
+          // Switching between Reply and Reply all decides anew whether Cc is shown.
+          key={content.mode}
           content={content}
           errors={errors}
           userAddress={userAddress}

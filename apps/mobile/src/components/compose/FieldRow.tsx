@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useTheme } from '@/hooks/useTheme';
+import { useVoiceOverAnnouncement } from '@/hooks/useVoiceOverAnnouncement';
 
 export const FIELD_ROW_HEIGHT = 50;
 
@@ -42,6 +43,7 @@ interface FieldNoteProps {
 
 export function FieldNote({ message, tone = 'error', icon = 'alert-circle' }: FieldNoteProps) {
   const color = tone === 'error' ? 'errorText' : 'warningText';
+  useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View style={styles.note}>

@@ -1,7 +1,4 @@
-import { StyleSheet } from 'react-native';
-
 import { Banner } from '@/components/common';
-import { spacing } from '@/constants/layout';
 import { useOutgoingDrafts } from '@/hooks/compose/useDraftLists';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { useRootNavigation } from '@/navigation/navigators';
@@ -30,7 +27,6 @@ export function OutboxBanner() {
         tone={blockedDrafts.some(({ status }) => status === 'failed') ? 'error' : 'warning'}
         message={message || `${blockedDrafts.length} messages need your review`}
         action={{ label: 'Open Outbox', onPress: openOutbox }}
-        style={styles.banner}
       />
     );
   }
@@ -43,11 +39,6 @@ export function OutboxBanner() {
       icon="cloud-upload-outline"
       message={formatUploadProgress(uploadFraction)}
       action={{ label: 'Open Outbox', onPress: openOutbox }}
-      style={styles.banner}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginBottom: spacing.md },
-});

@@ -21,15 +21,8 @@ import { explainStatus } from '@/utils/compose/outgoingStatus';
 
 import { DiscardDraftDialog } from './DiscardDraftDialog';
 import { DraftSummary } from './DraftSummary';
+import { OUTGOING_STATUS_CHIPS } from './outgoingStatusChips';
 import { UploadProgressBar } from './UploadProgressBar';
-
-const STATUS_CHIPS = {
-  queued: { label: 'Waiting to send', icon: 'time-outline', tone: 'neutral' },
-  sending: { label: 'Sending', icon: 'paper-plane-outline', tone: 'primary' },
-  failed: { label: 'Not sent', icon: 'alert-circle-outline', tone: 'error' },
-  unconfirmed: { label: 'Not confirmed', icon: 'help-circle-outline', tone: 'warning' },
-  held: { label: 'Held for review', icon: 'pause-circle-outline', tone: 'warning' },
-} as const;
 
 interface OutgoingDraftCardProps {
   draft: OutgoingDraft;
@@ -67,7 +60,7 @@ export function OutgoingDraftCard({ draft }: OutgoingDraftCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <Chip {...STATUS_CHIPS[status]} />
+        <Chip {...OUTGOING_STATUS_CHIPS[status]} />
         {status !== 'sending' && (
           <View style={styles.discard}>
             <IconButton

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { Keyboard, StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
+import { StyleSheet, type TextInput as NativeTextInput, View } from 'react-native';
 
 import { ActionMenu, TextInput } from '@/components/common';
 import { MIN_TARGET_SIZE } from '@/constants/layout';
@@ -34,11 +34,6 @@ export function RecipientRow({ error, autoFocus, trailing, ...options }: Recipie
   const isExternal = ({ address }: Recipient) => isExternalAddress(address, options.userAddress);
   const externalNote = describeExternalRecipients(field.recipients.filter(isExternal));
 
-  function openMenu(recipient: Recipient) {
-    Keyboard.dismiss();
-    setMenuRecipient(recipient);
-  }
-
   function editRecipient(recipient: Recipient) {
     field.editRecipient(recipient);
     inputRef.current?.focus();
@@ -62,7 +57,7 @@ export function RecipientRow({ error, autoFocus, trailing, ...options }: Recipie
             <RecipientChip
               recipient={recipient}
               isExternal={isExternal(recipient)}
-              onPress={() => openMenu(recipient)}
+              onPress={() => setMenuRecipient(recipient)}
             />
           </View>
         ))}

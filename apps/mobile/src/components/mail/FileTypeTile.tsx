@@ -5,6 +5,7 @@ const FILE_KINDS: { typePattern: RegExp; icon: IconName; tone: Tone }[] = [
   { typePattern: /spreadsheet|excel|csv/, icon: 'grid-outline', tone: 'success' },
   { typePattern: /presentation|powerpoint/, icon: 'easel-outline', tone: 'warning' },
   { typePattern: /pdf/, icon: 'document-text-outline', tone: 'error' },
+  { typePattern: /cloud-link/, icon: 'cloud-outline', tone: 'primary' },
   { typePattern: /^image/, icon: 'image-outline', tone: 'primary' },
   { typePattern: /^message/, icon: 'mail-outline', tone: 'primary' },
   { typePattern: /calendar|ics$/, icon: 'calendar-outline', tone: 'primary' },

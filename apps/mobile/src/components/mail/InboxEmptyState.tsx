@@ -8,8 +8,18 @@ import { formatCount } from '@/utils/text';
 export function InboxEmptyState({ list }: { list: ThreadListName }) {
   const counts = useMailCounts();
   const lastSyncTime = useLastMailSyncTime();
-  const isFirstSyncRunning = useMailConnectionStatus() === 'connected' && lastSyncTime === null;
+  const connectionStatus = useMailConnectionStatus();
+  const isFirstSyncRunning = connectionStatus === 'connected' && lastSyncTime === null;
 
+  if (connectionStatus === 'expired' || connectionStatus === 'error') {
+    return (
+      <EmptyState
+        illustration="offline"
+        title="Mail is paused"
+        message="New mail appears here once you reconnect."
+      />
+    );
+  }
   if (!counts || counts.pendingMessageCount > 0 || isFirstSyncRunning) {
     return <ListSkeleton variant="avatar" />;
   }

@@ -4,6 +4,7 @@ import { GradientCard, Icon, Skeleton, Text, Touchable } from '@/components/comm
 import { radii, spacing } from '@/constants/layout';
 import { useTodayEvents } from '@/hooks/mail/useTodayEvents';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { useRootNavigation } from '@/navigation/navigators';
 import {
   formatCountdown,
@@ -20,9 +21,10 @@ export function TodayStrip() {
   const navigation = useRootNavigation();
   const events = useTodayEvents();
   const now = useCurrentMinute();
+  const eventCount = useIsTextEnlarged() ? 1 : EVENT_COUNT;
   if (!events) return <Skeleton height={TODAY_STRIP_HEIGHT} radius={radii.gradientCard} />;
 
-  const slots = selectNextEvents(events, now, EVENT_COUNT).map((event, index) => ({
+  const slots = selectNextEvents(events, now, eventCount).map((event, index) => ({
     id: event.id,
     title: getEventTitle(event),
     time: [formatEventStart(event, now), index === 0 && formatCountdown(event, now)]
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
   slot: { flexGrow: 1, flexShrink: 1, gap: 2 },
   firstSlot: { minWidth: 104 },
   laterSlot: {
-    minWidth: 56,
+    minWidth: 68,
     paddingLeft: spacing.sm,
     borderLeftWidth: 1,
     borderLeftColor: 'rgba(255, 255, 255, 0.3)',

@@ -36,6 +36,9 @@ function getStateLabel(thread: Thread, now: Date): ThreadLabel {
 export function listThreadLabels(thread: Thread, now: Date): ThreadLabel[] {
   const { dueAt, snoozedUntil, attachmentCount } = thread;
   const labels = [getStateLabel(thread, now)];
+  if (thread.triage && thread.isAnswered) {
+    labels.push({ label: 'Replied', tone: 'success', icon: 'arrow-undo-outline' });
+  }
   if (snoozedUntil) {
     const label = isSnoozed(thread, now)
       ? `Until ${formatDateTime(snoozedUntil, now)}`

@@ -8,7 +8,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { useRootNavigation } from '@/navigation/navigators';
 import type { EmailItem } from '@/types/feed';
 import { formatDateTime, formatListTime } from '@/utils/dates';
-import { getSenderName } from '@/utils/mail/threads';
+import { getSenderName, isSentEmail } from '@/utils/mail/threads';
 import { getFirstName } from '@/utils/text';
 
 type Participant = EmailItem['to'][number];
@@ -45,7 +45,7 @@ export function MessageHeader({ email }: { email: EmailItem }) {
         <Avatar name={senderName} />
         <View style={styles.fill}>
           <Text weight="semibold" numberOfLines={1}>
-            {senderName}
+            {isSentEmail(email) ? 'You' : senderName}
           </Text>
           <View style={styles.recipients}>
             <Text variant="caption" color="mutedText" numberOfLines={1} style={styles.shrink}>

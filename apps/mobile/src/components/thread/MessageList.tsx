@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, Divider, Text, Touchable } from '@/components/common';
+import { Avatar, Divider, Icon, Text, Touchable } from '@/components/common';
 import { MIN_TARGET_SIZE, spacing } from '@/constants/layout';
 import type { EmailItem } from '@/types/feed';
 import { formatListTime } from '@/utils/dates';
@@ -79,6 +79,7 @@ function CollapsedMessage({ email, onPress }: { email: EmailItem; onPress: () =>
         <Text weight="medium">{isSentEmail(email) ? 'You' : getFirstName(senderName)}</Text>{' '}
         {email.preview}
       </Text>
+      {email.attachments.length > 0 && <Icon name="attach" size={16} color="mutedText" />}
       <Text variant="caption" color="mutedText">
         {formatListTime(email.receivedAt)}
       </Text>

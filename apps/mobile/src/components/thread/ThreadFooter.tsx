@@ -4,10 +4,12 @@ import { Button } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useMailActions } from '@/hooks/mail/useMailActions';
 import { useProfile } from '@/hooks/useAccount';
+import { useIsTextEnlarged } from '@/hooks/useIsTextEnlarged';
 import { useRootNavigation } from '@/navigation/navigators';
 import { usePlatform } from '@/platform/PlatformContext';
 import type { EmailItem } from '@/types/feed';
 import type { Thread } from '@/types/mail';
+import { getDefaultReplyMode } from '@/utils/compose/replies';
 import { getCompletableEmailIds, getReplyEmailId } from '@/utils/mail/threads';
 
 const MIN_WIDTH_FOR_ICONS = 375;
@@ -16,49 +18,53 @@ interface ThreadFooterProps {
   thread: Thread;
   emails: EmailItem[];
   onCleared: () => void;
+  onRestored: () => void;
 }
 
-export function ThreadFooter({ thread, emails, onCleared }: ThreadFooterProps) {
+export function ThreadFooter({ thread, emails, onCleared, onRestored }: ThreadFooterProps) {
   const navigation = useRootNavigation();
   const profile = useProfile();
   const { haptics } = usePlatform();
   const { markThreadsDone } = useMailActions();
   const { width, fontScale } = useWindowDimensions();
   const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const isTextEnlarged = useIsTextEnlarged();
   const emailId = getReplyEmailId(thread);
-  const email = emails.find(({ id }) => id === emailId);
-  const recipients = email ? [...email.to, ...email.cc] : [];
-  // A Bcc recipient who replied to all would reveal themselves.
-  const isInGroupMail =
-    recipients.length > 1 &&
-    recipients.some(({ address }) => address.toLowerCase() === profile?.email);
 
   function startAiReply() {
-    const mode = isInGroupMail ? 'replyAll' : 'reply';
+    const email = emails.find(({ id }) => id === emailId);
+    const mode = email && profile ? getDefaultReplyMode(email, profile.email) : 'reply';
     navigation.navigate('Compose', { mode, emailId, startWithAi: true });
   }
 
   function markDone() {
     haptics.signalSuccess();
     onCleared();
-    void markThreadsDone([thread]);
+    void markThreadsDone([thread], onRestored);
   }
+
+  // With enlarged text the three labels do not fit one row, so this button gets its own.
+  const aiReplyButton = (
+    <Button
+      label="Reply with AI"
+      icon={hasIcons ? 'sparkles' : undefined}
+      onPress={startAiReply}
+      style={[styles.primary, isTextEnlarged && styles.fullRow]}
+    />
+  );
+  const secondaryStyle = [styles.secondary, isTextEnlarged && styles.halfRow];
 
   return (
     <View style={styles.buttons}>
+      {isTextEnlarged && aiReplyButton}
       <Button
         label="Reply"
         icon={hasIcons ? 'arrow-undo-outline' : undefined}
         variant="secondary"
         onPress={() => navigation.navigate('Compose', { mode: 'reply', emailId })}
-        style={styles.secondary}
+        style={secondaryStyle}
       />
-      <Button
-        label="Reply with AI"
-        icon={hasIcons ? 'sparkles' : undefined}
-        onPress={startAiReply}
-        style={styles.primary}
-      />
+      {!isTextEnlarged && aiReplyButton}
       {getCompletableEmailIds(thread).length > 0 && (
         <Button
           label="Done"
@@ -66,7 +72,7 @@ export function ThreadFooter({ thread, emails, onCleared }: ThreadFooterProps) {
           icon={hasIcons ? 'checkmark-done' : undefined}
           variant="secondary"
           onPress={markDone}
-          style={styles.secondary}
+          style={secondaryStyle}
         />
       )}
     </View>
@@ -74,7 +80,9 @@ export function ThreadFooter({ thread, emails, onCleared }: ThreadFooterProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  primary: { flex: 1, paddingHorizontal: spacing.sm },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  primary: { flexGrow: 1, flexBasis: 0, paddingHorizontal: spacing.sm },
   secondary: { paddingHorizontal: spacing.md },
+  fullRow: { flexBasis: '100%' },
+  halfRow: { flexGrow: 1 },
 });

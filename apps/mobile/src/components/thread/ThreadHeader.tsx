@@ -11,9 +11,10 @@ interface ThreadHeaderProps {
   thread: Thread;
   onMoved: (group: TriageGroup) => void;
   onCleared: () => void;
+  onRestored: () => void;
 }
 
-export function ThreadHeader({ thread, onMoved, onCleared }: ThreadHeaderProps) {
+export function ThreadHeader({ thread, onMoved, onCleared, onRestored }: ThreadHeaderProps) {
   const navigation = useRootNavigation();
   const actions = useMailActions();
   const [openSheet, setOpenSheet] = useState<'snooze' | 'menu' | null>(null);
@@ -78,7 +79,9 @@ export function ThreadHeader({ thread, onMoved, onCleared }: ThreadHeaderProps) 
       <SnoozeSheet
         isVisible={openSheet === 'snooze'}
         onClose={() => setOpenSheet(null)}
-        onSnooze={(until) => void actions.snoozeThreads([thread], until).then(onCleared)}
+        onSnooze={(until) =>
+          void actions.snoozeThreads([thread], until, onRestored).then(onCleared)
+        }
       />
       <ActionMenu
         isVisible={openSheet === 'menu'}

@@ -10,6 +10,7 @@ import type { Thread, TriageGroup } from '@/types/mail';
 import { isWaiting } from '@/utils/mail/threads';
 
 import { MessageList } from './MessageList';
+import { ThreadDrafts } from './ThreadDrafts';
 import { ThreadFooter } from './ThreadFooter';
 import { ThreadHeader } from './ThreadHeader';
 import { TriageCard } from './TriageCard';
@@ -22,17 +23,19 @@ interface ThreadViewProps {
   emails: EmailItem[];
   /** Called after Done or Snooze has removed the thread from its list. */
   onCleared: () => void;
+  /** Called when the user undoes that. */
+  onRestored: () => void;
 }
 
-export function ThreadView({ thread, emails, onCleared }: ThreadViewProps) {
+export function ThreadView({ thread, emails, ...callbacks }: ThreadViewProps) {
   const [movedGroup, setMovedGroup] = useState<TriageGroup | null>(null);
   useMarkReadOnView(thread);
 
   return (
     <Screen
       isScrollable
-      header={<ThreadHeader thread={thread} onMoved={setMovedGroup} onCleared={onCleared} />}
-      footer={<ThreadFooter thread={thread} emails={emails} onCleared={onCleared} />}
+      header={<ThreadHeader thread={thread} onMoved={setMovedGroup} {...callbacks} />}
+      footer={<ThreadFooter thread={thread} emails={emails} {...callbacks} />}
     >
       <Text
         role="heading"
@@ -50,6 +53,7 @@ export function ThreadView({ thread, emails, onCleared }: ThreadViewProps) {
           onDismiss={() => setMovedGroup(null)}
         />
       )}
+      <ThreadDrafts threadId={thread.id} />
       <MessageList emails={emails} unreadEmailIds={thread.unreadEmailIds} />
     </Screen>
   );

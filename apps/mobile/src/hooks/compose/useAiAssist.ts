@@ -76,7 +76,7 @@ export function useAiAssist({ content, params, updateContent, setEditorHtml }: A
   }
 
   const requestFirstSuggestion = useEffectEvent(() => {
-    void runRequest({ ...buildAiDraftRequest(content), instruction: params.aiInstruction ?? '' });
+    void runRequest(buildAiDraftRequest(content));
   });
   useEffect(() => {
     if (startsWithAi) requestFirstSuggestion();

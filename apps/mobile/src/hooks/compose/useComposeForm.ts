@@ -38,13 +38,13 @@ export function useComposeForm({ content: initialContent, isStored, isInOutbox }
     () =>
       navigation.addListener('beforeRemove', () => {
         flushSave();
-        if (isSending.current || !isEdited || isInOutbox) return;
+        if (isSending.current || isInOutbox || !(isEdited || isStored)) return;
         const discard = () => void discardDraft(content.id);
         if (isContentEmpty(content)) discard();
         else
           showToast({ message: 'Saved to Drafts', action: { label: 'Discard', onPress: discard } });
       }),
-    [navigation, content, isEdited, isInOutbox, flushSave, discardDraft, showToast],
+    [navigation, content, isEdited, isStored, isInOutbox, flushSave, discardDraft, showToast],
   );
 
   async function send(finalContent: DraftContent): Promise<void> {

@@ -5,6 +5,7 @@ const RECONNECT_MESSAGE = 'Reconnect Microsoft 365, then try again.';
 const MICROSOFT_MESSAGE = 'Microsoft 365 isn’t answering. Try again in a moment.';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
+  cloud_link_not_downloadable: 'This is a OneDrive link. Open it in Outlook.',
   network_error: 'No connection. Try again when you’re online.',
   mail_connection_expired: RECONNECT_MESSAGE,
   mail_not_connected: RECONNECT_MESSAGE,

@@ -1,26 +1,18 @@
-import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Dialog, Header, Screen } from '@/components/common';
-import { TextField } from '@/components/forms';
+import { Button, Header, Screen } from '@/components/common';
+import { TextField, UnsavedChangesDialog } from '@/components/forms';
 import { spacing } from '@/constants/layout';
 import { MAX_SIGNATURE_LENGTH, useSignatureForm } from '@/hooks/compose/useSignatureForm';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function SignatureScreen({ navigation }: RootScreenProps<'Signature'>) {
   const form = useSignatureForm();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(form.hasUnsavedText, ({ data }) => setBlockedAction(data.action));
 
   useEffect(() => {
     if (form.isSaved) navigation.goBack();
   }, [form.isSaved, navigation]);
-
-  function discardChanges() {
-    setBlockedAction(undefined);
-    if (blockedAction) navigation.dispatch(blockedAction);
-  }
 
   return (
     <Screen
@@ -43,15 +35,10 @@ export function SignatureScreen({ navigation }: RootScreenProps<'Signature'>) {
           style={styles.signature}
         />
       </View>
-      <Dialog
-        isVisible={blockedAction !== undefined}
-        isDestructive
+      <UnsavedChangesDialog
+        hasUnsavedChanges={form.hasUnsavedText}
         title="Discard your changes?"
         message="Your signature hasn’t been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={discardChanges}
-        onCancel={() => setBlockedAction(undefined)}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { format } from 'date-fns';
 
 import { EventCard } from '@/components/agenda/EventCard';
 import { EmptyState, Header, ListSkeleton, Screen } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { useTodayEvents } from '@/hooks/mail/useTodayEvents';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import type { RootScreenProps } from '@/navigation/types';

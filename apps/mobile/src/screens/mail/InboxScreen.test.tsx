@@ -1,3 +1,4 @@
+import { buildDraft } from '@test/composeRecords';
 import { buildSoleEmail } from '@test/mailRecords';
 import { buildEmail, buildMailConnection } from '@test/records';
 import { renderWithProviders } from '@test/renderWithProviders';
@@ -47,6 +48,21 @@ describe('InboxScreen', () => {
     await renderInbox([], buildMailConnection({ status: 'none' }));
 
     expect(await screen.findByText('Connect your mail')).toBeOnTheScreen();
+  });
+
+  it('links to a failed send when no mailbox is connected', async () => {
+    const app = await renderInbox([], buildMailConnection({ status: 'none' }));
+    await screen.findByText('Connect your mail');
+
+    await act(() => app.receive({ drafts: [buildDraft({ status: 'failed' })] }));
+
+    expect(await screen.findByRole('button', { name: 'Open Outbox' })).toBeOnTheScreen();
+  });
+
+  it('does not claim Inbox zero while the connection is expired', async () => {
+    await renderInbox([], buildMailConnection({ status: 'expired' }));
+
+    expect(await screen.findByText('Mail is paused')).toBeOnTheScreen();
   });
 
   it('offers Done as an accessibility action', async () => {

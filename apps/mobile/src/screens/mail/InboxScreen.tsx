@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { MailConnectionBanner } from '@/components/account/MailConnectionBanner'
 import { MailConnectPrompt } from '@/components/account/MailConnectPrompt';
 import { ErrorState, Header, IconButton, ListSkeleton, Screen } from '@/components/common';
 import { OutboxBanner } from '@/components/compose/OutboxBanner';
-import { CacheFallback } from '@/components/mail/CacheFallback';
 import { InboxEmptyState } from '@/components/mail/InboxEmptyState';
 import { InboxHeader } from '@/components/mail/InboxHeader';
 import { InboxSegments } from '@/components/mail/InboxSegments';
@@ -13,6 +13,7 @@ import { SelectionBar } from '@/components/mail/SelectionBar';
 import { SenderRuleOffer, type ThreadMove } from '@/components/mail/SenderRuleOffer';
 import { ThreadList } from '@/components/mail/ThreadList';
 import { TodayStrip } from '@/components/mail/TodayStrip';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useMailRefresh } from '@/hooks/mail/useMailRefresh';
 import { useThreadList } from '@/hooks/mail/useThreadList';
@@ -33,16 +34,31 @@ export function InboxScreen() {
     (thread: Thread, group: TriageGroup) => setLastMove({ threadId: thread.id, group }),
     [],
   );
+  const clearMove = useCallback(() => setLastMove(null), []);
+  useFocusEffect(clearMove);
 
   function changeSegment(nextSegment: InboxSegment) {
     selection.stopSelecting();
-    setLastMove(null);
+    clearMove();
     setSegment(nextSegment);
+  }
+
+  function renderStrip() {
+    if (selection.selectedIds) {
+      return (
+        <SelectionBar threads={selection.selectedThreads} onFinished={selection.stopSelecting} />
+      );
+    }
+    if (lastMove) {
+      return <SenderRuleOffer move={lastMove} fallback={<TodayStrip />} onDismiss={clearMove} />;
+    }
+    return connectionStatus && <TodayStrip />;
   }
 
   if (connectionStatus === 'none') {
     return (
       <Screen header={<Header title="Inbox" />}>
+        <OutboxBanner />
         <MailConnectPrompt />
       </Screen>
     );
@@ -70,13 +86,8 @@ export function InboxScreen() {
       <MailConnectionBanner />
       <OutboxBanner />
       <View style={styles.controls}>
-        {selection.selectedIds ? (
-          <SelectionBar threads={selection.selectedThreads} onFinished={selection.stopSelecting} />
-        ) : (
-          connectionStatus && <TodayStrip />
-        )}
+        {renderStrip()}
         <InboxSegments segment={segment} onChange={changeSegment} />
-        {lastMove && <SenderRuleOffer move={lastMove} onDismiss={() => setLastMove(null)} />}
       </View>
       {!page && (isError ? <ErrorState onRetry={retry} /> : <ListSkeleton variant="avatar" />)}
       {page && (

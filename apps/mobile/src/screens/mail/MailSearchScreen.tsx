@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, ErrorState, IconButton, Screen, SearchField } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
 import { ThreadList } from '@/components/mail/ThreadList';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useThreadSearch } from '@/hooks/mail/useThreadList';
 import type { RootScreenProps } from '@/navigation/types';

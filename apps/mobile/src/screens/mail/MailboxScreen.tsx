@@ -1,6 +1,6 @@
 import { EmptyState, ErrorState, Header, ListSkeleton, Screen } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
 import { ThreadList } from '@/components/mail/ThreadList';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { useThreadList } from '@/hooks/mail/useThreadList';
 import type { RootScreenProps } from '@/navigation/types';
 

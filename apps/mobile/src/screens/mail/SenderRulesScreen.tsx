@@ -15,7 +15,7 @@ import {
   Screen,
   Text,
 } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { spacing } from '@/constants/layout';
 import { useSenderRules } from '@/hooks/mail/useSenderRules';
 import type { RootScreenProps } from '@/navigation/types';

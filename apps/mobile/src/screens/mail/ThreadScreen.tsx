@@ -1,5 +1,5 @@
 import { EmptyState, ErrorState, Header, ListSkeleton, Screen } from '@/components/common';
-import { CacheFallback } from '@/components/mail/CacheFallback';
+import { CacheFallback } from '@/components/sync/CacheFallback';
 import { ThreadView } from '@/components/thread/ThreadView';
 import { useNextThreadId, useThread } from '@/hooks/mail/useThread';
 import type { RootScreenProps } from '@/navigation/types';
@@ -17,8 +17,20 @@ export function ThreadScreen({ navigation, route }: RootScreenProps<'Thread'>) {
     }
   }
 
+  function restore() {
+    if (navigation.isFocused()) navigation.setParams({ threadId });
+  }
+
   if (thread) {
-    return <ThreadView key={thread.id} thread={thread} emails={emails} onCleared={advance} />;
+    return (
+      <ThreadView
+        key={thread.id}
+        thread={thread}
+        emails={emails}
+        onCleared={advance}
+        onRestored={restore}
+      />
+    );
   }
   return (
     <Screen header={<Header onBack={navigation.goBack} />}>

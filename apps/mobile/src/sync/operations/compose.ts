@@ -3,6 +3,7 @@ import { ignoreNotFound } from '@/services/apiError';
 import { postDiscard, postSend, putUpload } from '@/services/composeService';
 import type { Draft } from '@/types/feed';
 import type { SendRequest } from '@/utils/compose/requests';
+import { NO_SUBJECT_LABEL } from '@/utils/mail/threads';
 
 import type { Operation, SyncContext } from '../operation';
 
@@ -48,7 +49,7 @@ async function uploadAttachments(context: SyncContext, draftId: string): Promise
 
 export const sendDraftOperation: Operation<SendPayload, Draft> = {
   type: 'sendDraft',
-  describe: ({ request }) => `Send “${request.subject || '(No subject)'}”`,
+  describe: ({ request }) => `Send “${request.subject || NO_SUBJECT_LABEL}”`,
   getEntityKeys: ({ request }) => [`draft:${request.id}`],
   getLocalChanges({ request, queuedAt }) {
     const updatedAt = new Date(queuedAt).toISOString();

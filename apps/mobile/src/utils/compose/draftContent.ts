@@ -6,6 +6,7 @@ import type {
   RecipientField,
 } from '@/types/compose';
 import type { Draft, EmailItem, Profile } from '@/types/feed';
+import { NO_SUBJECT_LABEL } from '@/utils/mail/threads';
 import { convertRichTextToPlainText, sanitizeRichText } from '@/utils/richText';
 
 import { parseRecipients } from './parseRecipients';
@@ -158,7 +159,7 @@ export function summarizeContent(content: DraftContent) {
   const labels = listAllRecipients(content.recipients).map(getRecipientLabel);
   return {
     recipients: labels.join(', ') || 'No recipients',
-    subject: content.subject.trim() || '(No subject)',
+    subject: content.subject.trim() || NO_SUBJECT_LABEL,
     preview: convertRichTextToPlainText(content.bodyHtml).replace(/\s+/g, ' ').slice(0, 200),
   };
 }

@@ -7,6 +7,8 @@ const ORIGINAL_MISSING_TEXT =
 const FAILURE_TEXTS: Record<string, string> = {
   attachment_missing: 'An attachment is missing. Try again, or attach the file again.',
   attachments_too_large: TOO_LARGE_TEXT,
+  cloud_link_not_forwarded:
+    'A OneDrive link can’t be forwarded from here. Edit and remove it, or forward it from Outlook.',
   email_not_found: ORIGINAL_MISSING_TEXT,
   mail_not_connected: 'Your mailbox isn’t connected. Connect it in Settings, then try again.',
   mailbox_full: 'Your mailbox is full. Free some space in Outlook, then try again.',

@@ -34,6 +34,10 @@ export function getRecipientLabel(recipient: Recipient): string {
   return recipient.name || recipient.address;
 }
 
+export function listAddresses(recipients: Recipient[]): string[] {
+  return recipients.map(({ address }) => address);
+}
+
 export function listAllRecipients(lists: RecipientLists): Recipient[] {
   return RECIPIENT_FIELDS.flatMap((field) => lists[field]);
 }
@@ -57,7 +61,7 @@ export function addRecipients(
   field: RecipientField,
   addedRecipients: Recipient[],
 ): RecipientLists {
-  const addedAddresses = addedRecipients.map(({ address }) => address);
+  const addedAddresses = listAddresses(addedRecipients);
   return {
     to: removeDuplicateRecipients(lists.to, addedAddresses),
     cc: removeDuplicateRecipients(lists.cc, addedAddresses),

@@ -1,7 +1,13 @@
 import type { Recipient } from '@/types/compose';
 
 import { listAllRecipients } from './recipients';
-import { getForwardSubject, getReplyRecipients, getReplySubject } from './replies';
+import {
+  getDefaultReplyMode,
+  getForwardSubject,
+  getReplyRecipients,
+  getReplySubject,
+  toggleReplyAll,
+} from './replies';
 
 const USER_ADDRESS = 'alex@example.com';
 
@@ -45,9 +51,45 @@ describe('getReplyRecipients', () => {
   });
 });
 
+describe('getDefaultReplyMode', () => {
+  test.each([
+    ['a visible recipient of group mail', ORIGINAL, 'replyAll'],
+    ['the only recipient', { ...ORIGINAL, to: createRecipients('alex'), cc: [] }, 'reply'],
+    ['in Bcc', { ...ORIGINAL, to: createRecipients('b') }, 'reply'],
+    [
+      'the author of group mail',
+      { ...ORIGINAL, from: USER_ADDRESS, to: createRecipients('b') },
+      'replyAll',
+    ],
+  ])('when the user is %s', (_description, original, expectedMode) => {
+    expect(getDefaultReplyMode(original, USER_ADDRESS)).toBe(expectedMode);
+  });
+});
+
+describe('toggleReplyAll', () => {
+  const otherParticipants = createRecipients('b', 'c');
+
+  test('keeps a Cc that the user added when it removes the other participants', () => {
+    const recipients = { to: [], cc: createRecipients('b', 'c', 'added'), bcc: [] };
+
+    const result = toggleReplyAll({ mode: 'replyAll', recipients }, otherParticipants);
+
+    expect(result.recipients.cc).toEqual(createRecipients('added'));
+  });
+
+  test('does not copy a participant that the user put in Bcc', () => {
+    const recipients = { to: [], cc: [], bcc: createRecipients('b') };
+
+    const result = toggleReplyAll({ mode: 'reply', recipients }, otherParticipants);
+
+    expect(result.recipients.cc).toEqual(createRecipients('c'));
+  });
+});
+
 test.each([
   ['Budget', 'Re: Budget'],
   ['RE: Budget', 'RE: Budget'],
+  ['(No subject)', 'Re:'],
 ])('the subject of a reply to "%s" is "%s"', (subject, expectedSubject) => {
   expect(getReplySubject(subject)).toBe(expectedSubject);
 });

@@ -1,16 +1,12 @@
 import type { Schemas } from '@/types/api';
-import type { DraftContent, Recipient } from '@/types/compose';
+import type { DraftContent } from '@/types/compose';
 import { convertPlainTextToRichText } from '@/utils/richText';
 
 import { isReply } from './draftContent';
 import { MAX_SUBJECT_LENGTH } from './draftValidation';
-import { MAX_RECIPIENT_COUNT } from './recipients';
+import { listAddresses, MAX_RECIPIENT_COUNT } from './recipients';
 
 export type SendRequest = Required<Omit<Schemas['DraftSend'], 'lastSeenEmailId'>>;
-
-function listAddresses(recipients: Recipient[]): string[] {
-  return recipients.map(({ address }) => address);
-}
 
 function getOriginalIds(content: DraftContent) {
   return {

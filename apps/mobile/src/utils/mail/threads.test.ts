@@ -29,6 +29,15 @@ describe('createThread', () => {
     expect(createThread(emails)?.dueAt).toBeNull();
   });
 
+  it.each([
+    ['a reply to the sender', 'Maya@contoso.example', true],
+    ['a forward to someone else', 'jonas@contoso.example', false],
+  ])('after %s (%s), isAnswered is %s', (_description, address, expectedValue) => {
+    const sentEmail = buildEmail({ id: 'sent', folder: 'sentitems', to: [{ name: '', address }] });
+
+    expect(createThread([buildEmail(), sentEmail])?.isAnswered).toBe(expectedValue);
+  });
+
   it('shows placeholders for a message without sender, subject or text', () => {
     const email = buildEmail({ from: '', fromName: '', subject: '', preview: '' });
 

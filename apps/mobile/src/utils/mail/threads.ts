@@ -2,12 +2,16 @@ import { minBy, sumBy } from 'es-toolkit';
 
 import type { EmailItem } from '@/types/feed';
 import type { EmailPreview, Thread, Triage, TriageGroup } from '@/types/mail';
+import { isSameAddress, listAddresses } from '@/utils/compose/recipients';
 
 export const TRIAGE_LABELS: Record<Triage, string> = {
   needs_action: 'Needs Action',
   fyi: 'FYI',
   pending: 'Sorting',
 };
+
+/** The server stores the same text for a message without a subject. */
+export const NO_SUBJECT_LABEL = '(No subject)';
 
 const TRIAGE_PRIORITY: Triage[] = ['needs_action', 'fyi', 'pending'];
 
@@ -49,6 +53,15 @@ function findEarliest(timestamps: (string | null)[]): string | null {
   );
 }
 
+/** False for a forward, which goes to someone other than the author. */
+function isReplyTo(email: EmailItem, original: EmailItem): boolean {
+  const authorAddresses = [original.from, ...listAddresses(original.replyTo)];
+  return (
+    isSentEmail(email) &&
+    email.to.some(({ address }) => authorAddresses.some((author) => isSameAddress(author, address)))
+  );
+}
+
 /** `emails` are the messages of one thread, oldest first. Returns null if there are none. */
 export function createThread(emails: EmailItem[]): Thread | null {
   const latest = emails.at(-1);
@@ -62,12 +75,13 @@ export function createThread(emails: EmailItem[]): Thread | null {
 
   return {
     id: latest.threadId,
-    subject: emails.find((email) => email.subject)?.subject ?? '(No subject)',
+    subject: emails.find((email) => email.subject)?.subject ?? NO_SUBJECT_LABEL,
     triage:
       TRIAGE_PRIORITY.find((triage) => openEmails.some((email) => email.triage === triage)) ?? null,
     latest: createEmailPreview(latest),
     latestReceived: latestReceived ? createEmailPreview(latestReceived) : null,
     latestSent: latestSent ? createEmailPreview(latestSent) : null,
+    isAnswered: latestReceived !== undefined && isReplyTo(latest, latestReceived),
     messageCount: emails.length,
     pendingMessageCount: openEmails.filter((email) => email.triage === 'pending').length,
     attachmentCount: sumBy(emails, (email) => email.attachments.length),
