@@ -413,6 +413,13 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_emails_user_id_version"), "emails", ["user_id", "version"], unique=False)
+    op.create_index(
+        "ix_emails_with_memories",
+        "emails",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("cardinality(triage_memory_ids) > 0"),
+    )
     op.create_table(
         "feedback",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -628,6 +635,9 @@ def upgrade() -> None:
         op.f("ix_notes_search_vector"), "notes", ["search_vector"], unique=False, postgresql_using="gin"
     )
     op.create_index(
+        op.f("ix_notes_user_id_conversation_id"), "notes", ["user_id", "conversation_id"], unique=False
+    )
+    op.create_index(
         op.f("ix_notes_user_id_updated_at_id"), "notes", ["user_id", "updated_at", "id"], unique=False
     )
     op.create_index(op.f("ix_notes_user_id_version"), "notes", ["user_id", "version"], unique=False)
@@ -801,6 +811,7 @@ def downgrade() -> None:
     op.drop_table("removed_emails")
     op.drop_index(op.f("ix_notes_user_id_version"), table_name="notes")
     op.drop_index(op.f("ix_notes_user_id_updated_at_id"), table_name="notes")
+    op.drop_index(op.f("ix_notes_user_id_conversation_id"), table_name="notes")
     op.drop_index(op.f("ix_notes_search_vector"), table_name="notes", postgresql_using="gin")
     op.drop_table("notes")
     op.drop_index(op.f("ix_note_save_receipts_created_at"), table_name="note_save_receipts")
@@ -825,6 +836,11 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_table("folder_cursors")
     op.drop_table("feedback")
+    op.drop_index(
+        "ix_emails_with_memories",
+        table_name="emails",
+        postgresql_where=sa.text("cardinality(triage_memory_ids) > 0"),
+    )
     op.drop_index(op.f("ix_emails_user_id_version"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_triage_handled_received_at_id"), table_name="emails")
     op.drop_index(op.f("ix_emails_user_id_thread_id"), table_name="emails")
