@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, memo } from 'react';
 import { type AccessibilityActionEvent, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -23,6 +23,8 @@ interface SwipeableRowProps {
   accessibilityLabel: string;
   /** Makes the row a checkbox, for a list in selection mode. */
   isChecked?: boolean;
+  /** Called when the finger goes down, which is the time to prefetch what `onPress` opens. */
+  onPressIn?: () => void;
   onPress: () => void;
   onLongPress?: () => void;
   /** Revealed at the left edge by a swipe to the right. */
@@ -36,6 +38,7 @@ export function SwipeableRow({
   itemId,
   accessibilityLabel,
   isChecked,
+  onPressIn,
   onPress,
   onLongPress,
   leftAction,
@@ -57,10 +60,22 @@ export function SwipeableRow({
     actions.find((action) => action.label === nativeEvent.actionName)?.onTrigger();
   }
 
+  function renderBackground({ label, icon, tone }: SwipeAction, direction: 1 | -1) {
+    return (
+      <ActionBackground
+        label={label}
+        icon={icon}
+        tone={tone}
+        offset={offset}
+        direction={direction}
+      />
+    );
+  }
+
   return (
     <View style={styles.clip}>
-      {leftAction && <ActionBackground action={leftAction} offset={offset} direction={1} />}
-      {rightAction && <ActionBackground action={rightAction} offset={offset} direction={-1} />}
+      {leftAction && renderBackground(leftAction, 1)}
+      {rightAction && renderBackground(rightAction, -1)}
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <Animated.View onLayout={swipe.measureRow} style={[styles.clip, rowStyle]}>
           <Pressable
@@ -69,6 +84,7 @@ export function SwipeableRow({
             aria-label={accessibilityLabel}
             accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
             onAccessibilityAction={handleAccessibilityAction}
+            onPressIn={onPressIn}
             onPress={() => swipe.isAtRest() && onPress()}
             onLongPress={() => swipe.isAtRest() && onLongPress?.()}
             style={({ pressed }) => ({
@@ -83,14 +99,15 @@ export function SwipeableRow({
   );
 }
 
-interface ActionBackgroundProps {
-  action: SwipeAction;
+interface ActionBackgroundProps extends Pick<SwipeAction, 'label' | 'icon' | 'tone'> {
   offset: SharedValue<number>;
   /** The sign of the offset that reveals the action. */
   direction: 1 | -1;
 }
 
-function ActionBackground({ action, offset, direction }: ActionBackgroundProps) {
+/** Memoized, because a recycled row nearly always keeps its actions. */
+const ActionBackground = memo(function ActionBackground(props: ActionBackgroundProps) {
+  const { label, icon, tone, offset, direction } = props;
   const { colors } = useTheme();
   const visibility = useAnimatedStyle(() => ({ opacity: offset.get() * direction > 0 ? 1 : 0 }));
 
@@ -100,21 +117,21 @@ function ActionBackground({ action, offset, direction }: ActionBackgroundProps) 
       style={[
         styles.background,
         {
-          backgroundColor: colors[toneColors[action.tone]],
+          backgroundColor: colors[toneColors[tone]],
           alignItems: direction === 1 ? 'flex-start' : 'flex-end',
         },
         visibility,
       ]}
     >
       <View style={styles.action}>
-        <Icon name={action.icon} size={22} color="onPrimary" />
+        <Icon name={icon} size={22} color="onPrimary" />
         <Text variant="caption" weight="semibold" color="onPrimary" style={styles.actionLabel}>
-          {action.label}
+          {label}
         </Text>
       </View>
     </Animated.View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
