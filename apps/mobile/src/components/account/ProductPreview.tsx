@@ -13,11 +13,11 @@ const rows = [
 ] as const;
 
 interface ProductPreviewProps {
-  rowCount?: number;
+  rowCount: number;
 }
 
 /** The sign-in screen's illustration. Its cards are light in both colour schemes. */
-export function ProductPreview({ rowCount = rows.length }: ProductPreviewProps) {
+export function ProductPreview({ rowCount }: ProductPreviewProps) {
   const { colors } = useTheme();
 
   return (

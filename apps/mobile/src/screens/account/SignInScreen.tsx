@@ -10,6 +10,7 @@ export function SignInScreen() {
   const { signIn, isSigningIn, offlineMessage, errorMessage, notice } = useSignIn();
   const isShortWindow = useIsWindowShort();
   const message = errorMessage ?? notice;
+  const shortWindowRowCount = message || offlineMessage ? 1 : 2;
 
   return (
     <Screen
@@ -21,9 +22,7 @@ export function SignInScreen() {
           <Logo />
           <Text variant="title">Clearday</Text>
         </View>
-        {!(isShortWindow && (message ?? offlineMessage)) && (
-          <ProductPreview rowCount={isShortWindow ? 2 : 3} />
-        )}
+        <ProductPreview rowCount={isShortWindow ? shortWindowRowCount : 3} />
         <View style={styles.introduction}>
           <Text role="heading" variant={isShortWindow ? 'title' : 'hero'} weight="bold">
             Know what needs you today
