@@ -8,9 +8,13 @@ export async function dragRow(row: Locator, direction: 'left' | 'right'): Promis
   const box = await row.boundingBox();
   if (!box) throw new Error('The row to swipe is not visible.');
   const { mouse } = row.page();
-  const endX = box.x + box.width / 2 + (direction === 'right' ? SWIPE_DISTANCE : -SWIPE_DISTANCE);
+  const startX = box.x + box.width / 2;
+  const y = box.y + box.height / 2;
+  // The row may have moved since the hover, and a diagonal drag is not a swipe.
+  await mouse.move(startX, y);
   await mouse.down();
-  await mouse.move(endX, box.y + box.height / 2, { steps: 8 });
+  const endX = startX + (direction === 'right' ? SWIPE_DISTANCE : -SWIPE_DISTANCE);
+  await mouse.move(endX, y, { steps: 8 });
 }
 
 export async function swipeRow(row: Locator, direction: 'left' | 'right'): Promise<void> {

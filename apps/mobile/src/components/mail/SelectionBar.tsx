@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/common';
 import { radii } from '@/constants/layout';
 import { useMailActions } from '@/hooks/mail/useMailActions';
+import { useBackHandler } from '@/hooks/useBackHandler';
 import { useTheme } from '@/hooks/useTheme';
 import type { Thread } from '@/types/mail';
 import { TRIAGE_LABELS, getCompletableEmailIds } from '@/utils/mail/threads';
@@ -20,6 +22,7 @@ export function SelectionBar({ threads, onFinished }: SelectionBarProps) {
   const { colors } = useTheme();
   const actions = useMailActions();
   const [isSnoozing, setIsSnoozing] = useState(false);
+  useBackHandler(useIsFocused(), onFinished);
   const completableThreads = threads.filter((thread) => getCompletableEmailIds(thread).length > 0);
   const receivedThreads = threads.filter((thread) => thread.latestReceived);
   const unreadEmailIds = threads.flatMap((thread) => thread.unreadEmailIds);

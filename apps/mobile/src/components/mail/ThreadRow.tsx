@@ -2,6 +2,7 @@ import { memo } from 'react';
 
 import { type SwipeAction, SwipeableRow } from '@/components/common';
 import { useMailActions } from '@/hooks/mail/useMailActions';
+import { usePrefetchThread } from '@/hooks/mail/useThread';
 import type { Thread, ThreadListItem, ThreadListName, TriageGroup } from '@/types/mail';
 import { formatListTime } from '@/utils/dates';
 import { TRIAGE_LABELS, getCompletableEmailIds, getOtherGroup } from '@/utils/mail/threads';
@@ -60,6 +61,7 @@ function useSwipeActions({ thread, list, onMoved }: ThreadRowProps) {
 export const ThreadRow = memo(function ThreadRow(props: ThreadRowProps) {
   const { thread, now, isChecked, onPress, onLongPress } = props;
   const swipeActions = useSwipeActions(props);
+  const prefetchThread = usePrefetchThread();
   const { contact, isSent, preview, receivedAt } = thread.shown;
   const title = isSent ? `To ${contact.name}` : contact.name;
   const time = formatListTime(receivedAt, now);
@@ -78,6 +80,7 @@ export const ThreadRow = memo(function ThreadRow(props: ThreadRowProps) {
       itemId={thread.id}
       accessibilityLabel={accessibilityLabel}
       isChecked={isChecked}
+      onPressIn={() => prefetchThread(thread.id)}
       onPress={() => onPress(thread)}
       onLongPress={() => onLongPress?.(thread)}
       {...(isChecked === undefined && swipeActions)}

@@ -3,7 +3,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useMemo, useRef } from 'react';
 
 import { useProfile } from '@/hooks/useAccount';
-import { useGetNextThreadIdQuery, useListThreadEmailsQuery } from '@/store/mailApi';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { mailApi, useGetNextThreadIdQuery, useListThreadEmailsQuery } from '@/store/mailApi';
 import type { Thread, TriageGroup } from '@/types/mail';
 import { createThread } from '@/utils/mail/threads';
 
@@ -16,6 +17,10 @@ export function useThread(threadId: string) {
   const profile = useProfile();
   const thread = useMemo(() => profile && emails && createThread(emails), [profile, emails]);
   return { thread, emails: emails ?? [], isError, retry: () => void refetch() };
+}
+
+export function usePrefetchThread(): (threadId: string) => void {
+  return mailApi.usePrefetch('listThreadEmails');
 }
 
 /** Marks each message read once, so that "Mark unread" is not reverted. */
@@ -32,6 +37,21 @@ export function useMarkReadOnView({ unreadEmailIds }: Thread): void {
   }, [isFocused, unreadEmailIds, setEmailsRead]);
 }
 
-export function useNextThreadId(threadId: string, group: TriageGroup | undefined): string | null {
-  return useGetNextThreadIdQuery(group ? { threadId, group } : skipToken).currentData ?? null;
+/** Returns a function that finds the next thread, which is preloaded to show without a skeleton. */
+export function useGetNextThreadId(threadId: string, group: TriageGroup | undefined) {
+  const dispatch = useAppDispatch();
+  const { currentData: nextThreadId } = useGetNextThreadIdQuery(
+    group ? { threadId, group } : skipToken,
+  );
+  mailApi.endpoints.listThreadEmails.useQuerySubscription(nextThreadId ?? skipToken);
+
+  return async (): Promise<string | null> => {
+    if (!group) return null;
+    if (nextThreadId !== undefined) return nextThreadId;
+    // A quick tap can precede the query's first result.
+    const { data } = await dispatch(
+      mailApi.endpoints.getNextThreadId.initiate({ threadId, group }, { subscribe: false }),
+    );
+    return data ?? null;
+  };
 }

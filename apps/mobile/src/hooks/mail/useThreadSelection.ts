@@ -1,14 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
-import { useBackHandler } from '@/hooks/useBackHandler';
 import type { Thread } from '@/types/mail';
 
 export function useThreadSelection(threads: Thread[]) {
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
-  const isFocused = useIsFocused();
   const stopSelecting = () => setSelectedIds(null);
-  useBackHandler(isFocused && selectedIds !== null, stopSelecting);
 
   const toggleThread = useCallback((thread: Thread) => {
     setSelectedIds((previousIds) => {

@@ -1,15 +1,16 @@
 import { EmptyState, ErrorState, Header, ListSkeleton, Screen } from '@/components/common';
 import { CacheFallback } from '@/components/sync/CacheFallback';
 import { ThreadView } from '@/components/thread/ThreadView';
-import { useNextThreadId, useThread } from '@/hooks/mail/useThread';
+import { useGetNextThreadId, useThread } from '@/hooks/mail/useThread';
 import type { RootScreenProps } from '@/navigation/types';
 
 export function ThreadScreen({ navigation, route }: RootScreenProps<'Thread'>) {
   const { threadId, group } = route.params;
   const { thread, emails, isError, retry } = useThread(threadId);
-  const nextThreadId = useNextThreadId(threadId, group);
+  const getNextThreadId = useGetNextThreadId(threadId, group);
 
-  function advance() {
+  async function advance() {
+    const nextThreadId = await getNextThreadId();
     if (nextThreadId) {
       navigation.setParams({ threadId: nextThreadId });
     } else {
@@ -27,7 +28,7 @@ export function ThreadScreen({ navigation, route }: RootScreenProps<'Thread'>) {
         key={thread.id}
         thread={thread}
         emails={emails}
-        onCleared={advance}
+        onCleared={() => void advance()}
         onRestored={restore}
       />
     );
