@@ -6,6 +6,9 @@ import { Stack } from '@/navigation/navigators';
 
 import { Sheet } from './Sheet';
 
+// The stack opens a screen on an animation frame, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 afterEach(() => jest.restoreAllMocks());
 
 it('closes on Android’s back button, instead of the screen under it', () => {
