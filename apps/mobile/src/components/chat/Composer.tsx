@@ -40,8 +40,10 @@ export function Composer({
   useEffect(() => onEmptyChange(isEmpty), [isEmpty, onEmptyChange]);
 
   async function sendText() {
+    // The message is stored first, so that it does not wait for the write that clears the text.
+    const isStored = onSend(content);
     clearText();
-    if (!(await onSend(content))) changeText(text);
+    if (!(await isStored)) changeText(text);
   }
 
   return (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwipeableRow, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
+import { usePrefetchConversation } from '@/hooks/chat/useConversation';
 import { useTheme } from '@/hooks/useTheme';
 import type { ConversationListItem } from '@/types/chat';
 import { formatPreview } from '@/utils/chat/previews';
@@ -25,6 +26,7 @@ export const ConversationRow = memo(function ConversationRow({
   onOpenMenu,
 }: ConversationRowProps) {
   const { colors } = useTheme();
+  const prefetchConversation = usePrefetchConversation();
   const { id, title, previewMarkdown } = conversation;
   const preview = formatPreview(previewMarkdown, searchText);
 
@@ -32,6 +34,7 @@ export const ConversationRow = memo(function ConversationRow({
     <SwipeableRow
       itemId={id}
       accessibilityLabel={`${title}, ${time}, ${preview}`}
+      onPressIn={() => prefetchConversation(id)}
       onPress={() => onPress(id)}
       onLongPress={() => onOpenMenu(conversation, 'menu')}
       rightAction={{

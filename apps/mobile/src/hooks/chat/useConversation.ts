@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { usePageLimit } from '@/hooks/usePageLimit';
 import {
+  chatApi,
   useGetConversationQuery,
   useListExchangesQuery,
   useSendMessageMutation,
@@ -15,6 +16,16 @@ export interface ConversationOptions {
   isNew: boolean;
   initialPrompt?: string;
   eventId?: string;
+}
+
+export function usePrefetchConversation(): (conversationId: string) => void {
+  const prefetchExchanges = chatApi.usePrefetch('listExchanges');
+  const prefetchConversation = chatApi.usePrefetch('getConversation');
+
+  return (conversationId) => {
+    prefetchExchanges({ conversationId, limit: PAGE_SIZE });
+    prefetchConversation(conversationId);
+  };
 }
 
 export function useConversation({
