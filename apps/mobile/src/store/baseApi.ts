@@ -4,6 +4,7 @@ import { getTableName, type Table } from 'drizzle-orm';
 import type { Reader, Transaction } from '@/database/localDatabase';
 import { ApiError, createRequestFailure, type RequestFailure } from '@/services/apiError';
 
+import { createLocalApi } from './createLocalApi';
 import { shareStructure } from './shareStructure';
 import type { Session, StoreExtra } from './types';
 
@@ -14,7 +15,7 @@ type QueryCacheState = Record<string, { data?: unknown } | undefined>;
  * Endpoints that use SQLite only. RTK Query delays invalidation until an API has no pending
  * request, so one that waits for the network would keep every screen from updating.
  */
-export const localApi = createApi({
+export const localApi = createLocalApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery<RequestFailure>(),
   tagTypes: ['Table'],
