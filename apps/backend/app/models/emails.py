@@ -51,6 +51,9 @@ class EmailItem(UserOwnedRow, SyncedRow, table=True):
         Index("ix_emails_read_pending", "user_id", postgresql_where=text("is_read_pending")),
         Index(None, "user_id", "follow_up_at", postgresql_where=text("follow_up_at IS NOT NULL")),
         Index(None, "user_id", "snoozed_until", postgresql_where=text("snoozed_until IS NOT NULL")),
+        Index(
+            "ix_emails_with_memories", "user_id", postgresql_where=text("cardinality(triage_memory_ids) > 0")
+        ),
         Index("ix_emails_sender", "user_id", text("lower(from_address)")),
         Index("ix_emails_pending", "user_id", "received_at", postgresql_where=text("triage = 'pending'")),
         Index(

@@ -17,6 +17,7 @@ class Note(UserOwnedRow, SyncedRow, table=True):
     __table_args__ = (
         build_feed_index(),
         Index(None, "user_id", "updated_at", "id"),
+        Index(None, "user_id", "conversation_id"),
         Index(None, "search_vector", postgresql_using="gin"),
     )
     resource = FeedResource.NOTES

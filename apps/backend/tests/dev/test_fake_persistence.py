@@ -42,7 +42,7 @@ async def test_delta_link_continues_after_a_restart(restart_fakes, outlook, grap
 async def test_purged_message_stays_absent_after_a_restart(restart_fakes, fakes, outlook):
     message = outlook.deliver_message()
     await restart_fakes()
-    MailboxDriver(fakes, outlook.email).purge(message.id)
+    MailboxDriver(fakes, outlook.email).purge_message(message.id)
 
     await restart_fakes()
 

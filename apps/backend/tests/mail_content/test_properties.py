@@ -77,10 +77,11 @@ def test_sanitized_mail_has_only_allowed_tags(html):
 def test_sanitized_mail_has_no_attribute_that_runs_code_or_loads_a_url(html):
     attributes = [item for element in list_elements(sanitize_whole_mail(html)) for item in element.items()]
 
+    # A link and a deferred image load their URL only when the reader asks for it.
     unsafe_attributes = [
         (name, value)
         for name, value in attributes
-        if name != "data-remote-src" and ("run()" in value or "example.com" in value)
+        if "run()" in value or ("example.com" in value and name not in ("data-remote-src", "href"))
     ]
     assert unsafe_attributes == []
 

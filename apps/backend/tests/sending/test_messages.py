@@ -55,6 +55,14 @@ async def test_reply_references_its_ancestors_in_order(sender, mailbox, receive_
     assert references == [first.internet_message_id, second.internet_message_id]
 
 
+async def test_reply_names_its_recipient_as_the_original_did(sender, mailbox, receive_email):
+    original = await receive_email(sender="Maya Okafor <Maya@partner.example>")
+
+    await sender.send_draft(replyToEmailId=original.id)
+
+    assert mailbox.deliveries[0]["To"] == "Maya Okafor <maya@partner.example>"
+
+
 async def test_reply_quotes_the_original_below_the_answer(sender, mailbox, receive_email):
     original = await receive_email(text="Can you approve?")
 

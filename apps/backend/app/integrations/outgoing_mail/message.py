@@ -1,16 +1,17 @@
 """An outgoing message and its RFC 5322 form."""
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from email import policy
 from email.header import Header
-from email.headerregistry import Address
 from email.message import EmailMessage
-from email.utils import format_datetime
+from email.utils import format_datetime, formataddr
 
 # Refolding would turn a Message-ID longer than 78 characters into encoded words, which breaks threading.
 MIME_POLICY = policy.SMTP.clone(refold_source="none", cte_type="7bit")
+# Keeps an encoded name within RFC 5322's line limit of 998 characters.
+MAX_NAME_LENGTH = 100
 
 
 @dataclass(frozen=True)
@@ -33,6 +34,7 @@ class OutgoingMessage:
     body_text: str
     cc: Sequence[str] = ()
     bcc: Sequence[str] = ()
+    names_by_address: Mapping[str, str] = field(default_factory=dict)
     attachments: Sequence[OutgoingAttachment] = ()
     # Message-IDs of the ancestors, oldest first.
     references: Sequence[str] = ()
@@ -64,14 +66,15 @@ def build_mime(message: OutgoingMessage) -> EmailMessage:
 
 
 def _set_headers(mime: EmailMessage, message: OutgoingMessage) -> None:
-    # The header parser would decode text that resembles an RFC 2047 encoded word, line breaks included.
-    sender_name = " ".join(message.sender_name.replace("=?", "= ?").split())
-    mime["From"] = Address(sender_name, addr_spec=message.sender_address)
-    if message.to:
-        mime["To"] = ", ".join(message.to)
-    if message.cc:
-        mime["Cc"] = ", ".join(message.cc)
+    # These are set raw, because the email package's folding of a long name can corrupt the header.
+    mime.set_raw("From", _format_address(message.sender_name, message.sender_address))
+    for header_name, addresses in (("To", message.to), ("Cc", message.cc)):
+        if addresses:
+            names = message.names_by_address
+            lines = [_format_address(names.get(address, ""), address) for address in addresses]
+            mime.set_raw(header_name, ",\n ".join(lines))
     if "=?" in message.subject:
+        # The header parser would decode subject text that resembles an RFC 2047 encoded word.
         mime.set_raw("Subject", Header(message.subject, "utf-8", header_name="Subject").encode())
     else:
         mime["Subject"] = message.subject
@@ -81,6 +84,12 @@ def _set_headers(mime: EmailMessage, message: OutgoingMessage) -> None:
         mime.set_raw("References", "\n ".join(message.references))
         if message.reply_to_email_id:
             mime.set_raw("In-Reply-To", message.references[-1])
+
+
+def _format_address(name: str, address: str) -> str:
+    printable_name = "".join(filter(str.isprintable, " ".join(name.split())))
+    # A reader would decode "=?" as the start of an RFC 2047 encoded word.
+    return formataddr((printable_name.replace("=?", "= ?")[:MAX_NAME_LENGTH], address))
 
 
 def _split_content_type(content_type: str) -> tuple[str, str]:

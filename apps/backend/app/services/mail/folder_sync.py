@@ -29,7 +29,7 @@ from app.services.mail.prefetching import prefetch_items
 from app.services.mail.sync_lease import SyncLease
 
 # One run stops here and leaves the rest to a backfill job, so that mailboxes take turns on a worker.
-MAX_PAGES_PER_RUN = 20
+MAX_PAGES_PER_RUN = 40
 
 
 async def sync_folder(lease: SyncLease, graph: GraphClient, folder: MailFolder, *, is_backfill: bool) -> bool:

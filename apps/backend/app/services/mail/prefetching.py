@@ -8,21 +8,27 @@ Item = TypeVar("Item")
 
 @asynccontextmanager
 async def prefetch_items(items: AsyncIterator[Item]) -> AsyncIterator[AsyncIterator[Item]]:
-    """Provide `items`, producing the next one while the caller works on the current one."""
+    """Provide `items`, producing up to two of them ahead, so that one slow item stalls neither side."""
+    queue: asyncio.Queue[Item | Exception | None] = asyncio.Queue(maxsize=1)
 
-    async def produce_item() -> Item | None:
-        return await anext(items, None)
+    async def produce_items() -> None:
+        try:
+            async for item in items:
+                await queue.put(item)
+        except Exception as error:
+            await queue.put(error)
+        else:
+            await queue.put(None)
 
-    next_item = asyncio.create_task(produce_item())
-
-    async def iterate_items() -> AsyncIterator[Item]:
-        nonlocal next_item
-        while (item := await next_item) is not None:
-            next_item = asyncio.create_task(produce_item())
+    async def consume_items() -> AsyncIterator[Item]:
+        while (item := await queue.get()) is not None:
+            if isinstance(item, Exception):
+                raise item
             yield item
 
+    producer = asyncio.create_task(produce_items())
     try:
-        yield iterate_items()
+        yield consume_items()
     finally:
-        next_item.cancel()
-        await asyncio.gather(next_item, return_exceptions=True)
+        producer.cancel()
+        await asyncio.wait([producer])

@@ -7,6 +7,7 @@ import nh3
 from lxml.html import HtmlElement
 
 from app.services.mail_content.document import parse_body, remove_control_characters, serialize_element
+from app.services.mail_content.links import link_bare_urls
 from app.services.mail_content.splitting import detach_quoted_history
 from app.services.mail_content.styles import find_attribute_color, parse_style
 
@@ -100,6 +101,7 @@ def sanitize_rich_text(html: str) -> str:
 
 
 def _clean_mail_body(body: HtmlElement) -> str:
+    link_bare_urls(body)
     # As a div, the body keeps the background on which its text is readable.
     body.tag = "div"
     return _mail_cleaner.clean(serialize_element(body))

@@ -13,6 +13,7 @@ from app.integrations.outgoing_mail.graph_transport import convert_graph_errors
 from app.integrations.outgoing_mail.message import OutgoingAttachment, OutgoingMessage
 from app.integrations.outgoing_mail.transport import SendRejectedError
 from app.models.drafts import Draft, SendFailure
+from app.models.emails import EmailItem, Recipient
 from app.models.users import User
 from app.services.mail.attachments import describe_attachment, select_listed_attachments
 from app.services.mail.graph_access import create_graph_client
@@ -33,10 +34,12 @@ async def compose_message(context: AppContext, draft: Draft) -> OutgoingMessage:
             raise SendRejectedError(SendFailure.ATTACHMENT_MISSING)
         attachments = [await read_upload(session, upload) for upload in uploads]
 
+    local_part, _, domain = user.email.rpartition("@")
+    ascii_domain = domain.encode("idna").decode()
     message = OutgoingMessage(
-        internet_message_id=make_msgid(domain=user.email.rpartition("@")[2].encode("idna").decode()),
+        internet_message_id=make_msgid(domain=ascii_domain),
         sender_name=user.display_name,
-        sender_address=user.email,
+        sender_address=f"{local_part}@{ascii_domain}",
         to=draft.to,
         cc=draft.cc,
         bcc=draft.bcc,
@@ -74,10 +77,21 @@ async def _append_original(
         message,
         body_html=message.body_html + quoted_html,
         body_text=f"{message.body_text}\n\n{convert_html_to_text(quoted_html)}".lstrip(),
+        names_by_address=_map_participant_names(email),
         attachments=[*copies, *message.attachments],
         references=[f"<{_escape_message_id(reference)}>" for reference in references],
         reply_to_email_id=draft.reply_to_email_id,
     )
+
+
+def _map_participant_names(email: EmailItem) -> dict[str, str]:
+    sender = Recipient(name=email.from_name, address=email.from_address)
+    # Graph repeats the address as the name of a participant who has none.
+    return {
+        participant["address"].lower(): participant["name"]
+        for participant in (*email.to, *email.cc, *email.reply_to, sender)
+        if participant["name"].lower() != participant["address"].lower()
+    }
 
 
 async def _copy_attachments(

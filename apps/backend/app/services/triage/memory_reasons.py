@@ -16,6 +16,8 @@ async def erase_reasons_of_memory(transaction: UserTransaction, memory_id: UUID)
         update(EmailItem)
         .where(
             col(EmailItem.user_id) == transaction.user_id,
+            # Matches the condition of ix_emails_with_memories.
+            func.cardinality(EmailItem.triage_memory_ids) > 0,
             func.array_position(EmailItem.triage_memory_ids, memory_id).is_not(None),
         )
         .values(triage_reason=DELETED_MEMORY_REASON, triage_memory_ids=[], version=transaction.version)
