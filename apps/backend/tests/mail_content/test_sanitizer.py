@@ -51,3 +51,10 @@ def test_rich_text_drops_images_and_styles():
         sanitize_rich_text('<p style="color:red">Plan<img src="https://example.com/a.png"></p>')
         == "<p>Plan</p>"
     )
+
+
+@pytest.mark.parametrize(
+    "attribute", ['face="Calibri"', 'style="font-family:Calibri"', 'style="font:11pt Calibri"']
+)
+def test_typeface_is_removed(attribute):
+    assert "Calibri" not in sanitize_mail_html(f"<font {attribute}>Hello</font>").body_html

@@ -25,7 +25,7 @@ MAIL_TAGS = RICH_TEXT_TAGS | set(MAIL_ONLY_TAG_NAMES.split())
 MAIL_ATTRIBUTES = {
     "*": {"align", "bgcolor", "dir", "height", "style", "valign", "width"},
     "a": {"href"},
-    "font": {"color", "face", "size"},
+    "font": {"color", "size"},
     "img": {"alt", "data-remote-src", "src"},
     "ol": {"start", "type"},
     "table": {"border", "cellpadding", "cellspacing"},
@@ -33,9 +33,10 @@ MAIL_ATTRIBUTES = {
     "th": {"colspan", "rowspan"},
 }
 # None of these can load a URL or move content over the rest of the screen.
+# Typefaces are omitted so that the app's applies: a phone lacks Outlook's, and would fall back to Times.
 MAIL_STYLE_PROPERTY_NAMES = """
 background-color border border-bottom border-collapse border-color border-left border-radius border-right
-border-spacing border-style border-top border-width color direction display float font font-family font-size
+border-spacing border-style border-top border-width color direction display float font-size
 font-style font-weight height letter-spacing line-height list-style-type margin margin-bottom margin-left
 margin-right margin-top max-width padding padding-bottom padding-left padding-right padding-top text-align
 text-decoration text-transform vertical-align white-space width word-break
