@@ -4,7 +4,9 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
 
-const { API_PORT = '8000', PREVIEW_URL = 'http://localhost:8081', PUBLIC_URL } = process.env;
+const API_PORT = process.env.API_PORT || '8000';
+const PREVIEW_URL = process.env.PREVIEW_URL || 'http://localhost:8081';
+const PUBLIC_URL = process.env.PUBLIC_URL;
 const previewPort = new URL(PREVIEW_URL).port;
 
 async function isPortAvailable(port) {

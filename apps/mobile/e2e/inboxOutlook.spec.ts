@@ -24,7 +24,6 @@ for (const [actionName, runAction] of Object.entries(OUTLOOK_ACTIONS)) {
 
 test('new mail reopens a done thread', async ({ page, member, openApp }) => {
   const { messageId } = await member.deliverMail(BUDGET_REQUEST);
-  await member.syncMail();
   await openApp('/inbox');
   await swipeRow(getThreadRow(page, BUDGET_REQUEST.subject), 'right');
   await expect(page.getByRole('heading', { name: 'Inbox zero' })).toBeVisible();

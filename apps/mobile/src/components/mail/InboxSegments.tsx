@@ -1,10 +1,9 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, SegmentedControl, Text } from '@/components/common';
 import { spacing } from '@/constants/layout';
 import { useMailActions } from '@/hooks/mail/useMailActions';
 import { useMailCounts } from '@/hooks/mail/useMailCounts';
-import { useTheme } from '@/hooks/useTheme';
 import type { InboxSegment } from '@/types/mail';
 import { formatCount } from '@/utils/text';
 
@@ -14,9 +13,8 @@ interface InboxSegmentsProps {
 }
 
 export function InboxSegments({ segment, onChange }: InboxSegmentsProps) {
-  const { colors } = useTheme();
   const { markAllFyiDone } = useMailActions();
-  const { needsActionCount = 0, fyiCount = 0, pendingMessageCount = 0 } = useMailCounts() ?? {};
+  const { needsActionCount = 0, fyiCount = 0 } = useMailCounts() ?? {};
 
   return (
     <View>
@@ -30,14 +28,6 @@ export function InboxSegments({ segment, onChange }: InboxSegmentsProps) {
         value={segment}
         onChange={onChange}
       />
-      {pendingMessageCount > 0 && (
-        <View style={styles.sorting}>
-          <ActivityIndicator aria-hidden size="small" color={colors.primary} />
-          <Text role="status" variant="caption" color="mutedText">
-            {`Sorting ${formatCount(pendingMessageCount, 'new message')}`}
-          </Text>
-        </View>
-      )}
       {segment === 'fyi' && fyiCount > 0 && (
         <View style={styles.fyiActions}>
           <Text variant="caption" color="mutedText">
@@ -58,13 +48,6 @@ export function InboxSegments({ segment, onChange }: InboxSegmentsProps) {
 }
 
 const styles = StyleSheet.create({
-  sorting: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingTop: spacing.sm,
-  },
   fyiActions: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,7 @@ import type { RejectedWrite } from '@/database/outbox';
 const REJECTION_MESSAGES: Record<string, string> = {
   not_found: 'It no longer exists. It may have been deleted on another device.',
   request_too_large: 'It’s too large to sync. Shorten it, then try again.',
-  validation_failed: 'Clearday couldn’t accept it as written. Edit it, then try again.',
+  validation_failed: 'Clearday couldn’t accept it as written. Discard it and write it again.',
   mail_not_connected: 'Connect Microsoft 365 in Settings, then try again.',
   mail_connection_expired: 'Reconnect Microsoft 365 in Settings, then try again.',
 };
