@@ -32,5 +32,5 @@ class JobRequest:
 
 
 class JobQueue(Protocol):
-    async def enqueue(self, request: JobRequest) -> None:
+    async def enqueue_job(self, request: JobRequest) -> None:
         """Never raises: PostgreSQL holds the job's state, and a periodic job re-enqueues overdue rows."""

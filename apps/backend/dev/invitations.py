@@ -11,7 +11,7 @@ from dev.fakes.directory import derive_tenant_id, get_email_domain
 
 
 async def find_active_user(context: AppContext, email: str) -> User | None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         users = await session.exec(select(User).where(User.email == email, User.status == UserStatus.ACTIVE))
         return users.first()
 
@@ -33,7 +33,7 @@ async def ensure_organization(transaction: Transaction, email: str) -> Organizat
 
 
 async def create_pending_invite(context: AppContext, email: str, role: UserRole) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         organization = await ensure_organization(transaction, email)
         await lock_organization(transaction, organization.id)
         await issue_invite(transaction, organization.id, email.lower(), role, invited_by=None)

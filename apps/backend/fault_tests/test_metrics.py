@@ -39,7 +39,7 @@ async def test_queue_age_rises_while_no_worker_runs(deployment, member):
 
 
 async def test_sync_lag_is_the_age_of_the_oldest_sync(context, deployment, member):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             update(MailConnection)
             .filter_by(user_id=member.user_id)

@@ -10,7 +10,7 @@ class InProcessJobQueue:
         self.context = None
         self.requests = []
 
-    async def enqueue(self, request):
+    async def enqueue_job(self, request):
         assert request.function in REGISTERED_FUNCTIONS, f"{request.function.__name__} is not in app/tasks"
         self.requests.append(request)
 

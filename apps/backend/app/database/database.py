@@ -34,25 +34,25 @@ class Database:
         self._snapshot_engine = engine.execution_options(isolation_level="REPEATABLE READ")
         self._jobs = jobs
 
-    def read(self) -> AsyncSession:
+    def open_session(self) -> AsyncSession:
         """A session without a transaction: each statement sees the latest committed rows."""
         return AsyncSession(self._autocommit_engine)
 
-    def read_snapshot(self) -> AsyncSession:
+    def open_snapshot_session(self) -> AsyncSession:
         """A session whose statements all see the same committed rows."""
         return AsyncSession(self._snapshot_engine)
 
     @asynccontextmanager
-    async def write(self) -> AsyncIterator[Transaction]:
+    async def begin_transaction(self) -> AsyncIterator[Transaction]:
         """A transaction for rows and columns that are outside the change feed."""
         async with AsyncSession(self.engine, expire_on_commit=False) as session, session.begin():
             transaction = Transaction(session)
             yield transaction
         for job_request in transaction.job_requests:
-            await self._jobs.enqueue(job_request)
+            await self._jobs.enqueue_job(job_request)
 
     @asynccontextmanager
-    async def write_for_user(self, user_id: UUID) -> AsyncIterator[UserTransaction]:
+    async def begin_user_transaction(self, user_id: UUID) -> AsyncIterator[UserTransaction]:
         """A transaction for rows that the user's devices cache."""
-        async with self.write() as transaction:
+        async with self.begin_transaction() as transaction:
             yield await lock_user(transaction, user_id)

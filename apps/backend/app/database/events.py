@@ -31,7 +31,7 @@ def build_notification(user_id: UUID, event: Event) -> ColumnElement[None]:
 
 
 async def publish_event(session: AsyncSession, user_id: UUID, event: Event) -> None:
-    """Deliver the event on commit, or at once on a read session. PostgreSQL refuses 8,000 bytes."""
+    """Deliver the event on commit, or at once outside a transaction. PostgreSQL refuses 8,000 bytes."""
     await session.exec(select(build_notification(user_id, event)))
 
 
@@ -42,7 +42,7 @@ class EventListener:
         self.is_listening = asyncio.Event()
 
     @contextmanager
-    def subscribe(self, user_id: UUID) -> Iterator[asyncio.Queue[Event]]:
+    def subscribe_to_user(self, user_id: UUID) -> Iterator[asyncio.Queue[Event]]:
         queue: asyncio.Queue[Event] = asyncio.Queue(MAX_QUEUED_EVENTS)
         self._queues_by_user_id[user_id].add(queue)
         try:

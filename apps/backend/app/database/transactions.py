@@ -17,7 +17,7 @@ class Transaction:
         self.session = session
         self.job_requests: list[JobRequest] = []
 
-    def enqueue(self, function: JobFunction, *arguments: JobArgument, delay_seconds: float = 0) -> None:
+    def enqueue_job(self, function: JobFunction, *arguments: JobArgument, delay_seconds: float = 0) -> None:
         """Dispatch the job if this transaction commits."""
         self.job_requests.append(JobRequest(function, arguments, delay_seconds))
 
@@ -31,12 +31,12 @@ class UserTransaction(Transaction):
         self.user_id = user_id
         self.version = version
 
-    def save(self, row: SyncedRow) -> None:
+    def save_row(self, row: SyncedRow) -> None:
         """Store a new or changed row and put it in the change feed."""
         row.version = self.version
         self.session.add(row)
 
-    async def delete(self, row: SyncedRow) -> None:
+    async def delete_row(self, row: SyncedRow) -> None:
         model = type(row)
         await self.delete_where(model, inspect(model).columns.id == vars(row)["id"])
 

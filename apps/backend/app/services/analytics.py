@@ -54,7 +54,7 @@ async def get_analytics(
     today = get_utc_now().astimezone(timezone).date()
     week_start = datetime.combine(today - timedelta(days=today.weekday()), time.min, timezone)
     user_filter = _build_user_filter(viewer, is_organization_view)
-    async with context.database.read_snapshot() as session:
+    async with context.database.open_snapshot_session() as session:
         days = await _sum_usage_by_day(session, user_filter)
         counts_by_user_id = await _count_events_by_user(session, user_filter, week_start)
         members = (

@@ -44,7 +44,7 @@ async def start_flow(
         raise RedirectNotAllowedError
     state = secrets.token_urlsafe()
     request = await create_request(state)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         transaction.session.add(
             AuthorizationFlow(
                 state=state,
@@ -63,7 +63,7 @@ async def store_provider_response(context: AppContext, response: MicrosoftRespon
     if not (response.code or response.error):
         return None
     code = secrets.token_urlsafe()
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         redirect_url = await transaction.session.scalar(
             update(AuthorizationFlow)
             .where(
@@ -84,7 +84,7 @@ async def store_provider_response(context: AppContext, response: MicrosoftRespon
 async def consume_flow(
     context: AppContext, completion: AuthorizationCompletion, *, user_id: UUID | None
 ) -> AuthorizationFlow:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         flow = await transaction.session.scalar(
             delete(AuthorizationFlow)
             .where(
@@ -101,7 +101,7 @@ async def consume_flow(
 
 
 async def prune_authorization_flows(context: AppContext) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             delete(AuthorizationFlow).where(col(AuthorizationFlow.expires_at) < get_utc_now())
         )

@@ -139,7 +139,7 @@ ROW_QUERIES = {name: _select_rows(source) for name, source in FEED_SOURCES.items
 async def get_change_page(context: AppContext, user_id: UUID, encoded_cursor: str | None) -> ChangePage:
     cursor = decode_cursor(FeedCursor, encoded_cursor) if encoded_cursor else FeedCursor()
     parameters = {"user_id": user_id, "version": cursor.version, "source": cursor.source, "key": cursor.key}
-    async with context.database.read_snapshot() as session:
+    async with context.database.open_snapshot_session() as session:
         counter = await session.get(ChangeCounter, user_id) or ChangeCounter(user_id=user_id, version=0)
         initial_version = counter.version if cursor.initial_version is None else cursor.initial_version
         _check_cursor_range(cursor, initial_version, counter)
@@ -169,10 +169,10 @@ def _check_cursor_range(cursor: FeedCursor, initial_version: int, counter: Chang
 
 async def prune_deletions(context: AppContext) -> None:
     is_expired = col(Deletion.deleted_at) < get_utc_now() - DELETION_RETENTION
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user_ids = await session.exec(select(Deletion.user_id).where(is_expired).distinct())
     for user_id in user_ids:
-        async with context.database.write() as transaction:
+        async with context.database.begin_transaction() as transaction:
             result = await transaction.session.exec(
                 delete(Deletion)
                 .where(col(Deletion.user_id) == user_id, is_expired)

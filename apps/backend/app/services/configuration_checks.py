@@ -132,5 +132,5 @@ async def check_model(context: AppContext) -> str | None:
 
 
 async def _find_first_tenant_id(context: AppContext) -> UUID | None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await session.scalar(select(Organization.tenant_id).order_by(col(Organization.created_at)))

@@ -17,7 +17,7 @@ FEEDBACK_RATE_LIMIT = RateLimit("feedback", max_request_count=60, window=timedel
 
 async def store_feedback(context: AppContext, user_id: UUID, feedback: FeedbackCreate) -> None:
     await enforce_rate_limit(context, FEEDBACK_RATE_LIMIT, user_id)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             insert(Feedback)
             .values(user_id=user_id, created_at=get_utc_now(), **feedback.model_dump())
@@ -32,5 +32,5 @@ async def list_feedback(
     query = select(Feedback, User.email).join(User).order_by(col(Feedback.created_at).desc()).limit(limit)
     if feedback_type is not None:
         query = query.where(Feedback.type == feedback_type)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return (await session.exec(query)).all()

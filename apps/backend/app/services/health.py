@@ -13,5 +13,5 @@ class DatabaseUnavailableError(AppError):
 async def check_readiness(context: AppContext) -> None:
     if not context.events.is_listening.is_set():
         raise DatabaseUnavailableError
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         await session.exec(select(1))

@@ -24,7 +24,7 @@ logger = structlog.get_logger()
 
 
 async def send_invite_email(context: AppContext, invite_id: UUID) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         invite = await transaction.session.scalar(
             update(Invite)
             .where(col(Invite.id) == invite_id, _build_deliverable_condition())
@@ -45,7 +45,7 @@ async def send_invite_email(context: AppContext, invite_id: UUID) -> None:
     else:
         delivery_status = DeliveryStatus.SENT
 
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         # Resend clears the lease, and its own job reports that delivery.
         await transaction.session.exec(
             update(Invite)
@@ -57,11 +57,11 @@ async def send_invite_email(context: AppContext, invite_id: UUID) -> None:
 
 
 async def enqueue_undelivered_invites(context: AppContext) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         for invite_id in await transaction.session.exec(
             select(Invite.id).where(_build_deliverable_condition())
         ):
-            transaction.enqueue(send_invite_email, invite_id)
+            transaction.enqueue_job(send_invite_email, invite_id)
 
 
 def _build_deliverable_condition() -> ColumnElement[bool]:

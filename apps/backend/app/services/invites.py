@@ -55,7 +55,7 @@ async def list_invites(context: AppContext, org_id: UUID, cursor: str | None) ->
         before = decode_cursor(InviteCursor, cursor)
         query = query.where(tuple_(col(Invite.created_at), col(Invite.id)) < (before.created_at, before.id))
     query = query.order_by(col(Invite.created_at).desc(), col(Invite.id).desc()).limit(INVITE_PAGE_SIZE + 1)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         invites = (await session.exec(query)).all()
     page = Page[InvitePublic](items=[_describe_invite(invite) for invite in invites[:INVITE_PAGE_SIZE]])
     if len(invites) > INVITE_PAGE_SIZE:
@@ -76,7 +76,7 @@ async def create_invite(context: AppContext, admin: User, request: InviteCreate)
 
 
 async def resend_invite(context: AppContext, admin: User, invite_id: UUID) -> InvitePublic:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         invite = await _get_invite(session, admin.org_id, invite_id)
     await _enforce_invite_limits(context, admin.org_id, invite.email)
     async with write_as_admin(context, admin) as transaction:
@@ -117,7 +117,7 @@ async def issue_invite(
         invite.expires_at = expires_at
         invite.delivery_status = DeliveryStatus.QUEUED
         invite.delivery_leased_until = None
-    transaction.enqueue(send_invite_email, invite.id)
+    transaction.enqueue_job(send_invite_email, invite.id)
     return invite
 
 

@@ -54,20 +54,20 @@ async def complete_mail_consent(
     )
     if grant.account_id != account_id:
         raise ConsentAccountMismatchError
-    async with context.database.write_for_user(user.id) as transaction:
+    async with context.database.begin_user_transaction(user.id) as transaction:
         await get_active_user(transaction, user.id)
         connection = await _lock_connection(transaction) or MailConnection(user_id=user.id)
         clear_tokens(connection)
         store_tokens(create_token_cipher(context.settings), connection, "graph", grant.tokens)
         connection.status = MailConnectionStatus.CONNECTED
         connection.connected_at = connection.connected_at or get_utc_now()
-        transaction.save(connection)
-        transaction.enqueue(sync_mailbox, user.id)
+        transaction.save_row(connection)
+        transaction.enqueue_job(sync_mailbox, user.id)
     return connection
 
 
 async def disconnect_mailbox(context: AppContext, user_id: UUID) -> None:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         await erase_mailbox(transaction)
 
 
@@ -80,7 +80,7 @@ async def erase_mailbox(transaction: UserTransaction) -> None:
     connection.status = MailConnectionStatus.NONE
     connection.connected_at = None
     connection.last_sync_at = None
-    transaction.save(connection)
+    transaction.save_row(connection)
     await delete_synced_mail(transaction)
 
 

@@ -60,7 +60,7 @@ async def get_mail_access_token(
     context: AppContext, user_id: UUID, *, audience: TokenAudience = "graph", force_refresh: bool = False
 ) -> str:
     """Raises `MailNotConnectedError`, `MailConnectionExpiredError`, or a retryable `EntraError`."""
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         connection = await session.get(MailConnection, user_id)
     if connection is None:
         raise MailNotConnectedError
@@ -93,7 +93,7 @@ async def _refresh_access_token(
     context: AppContext, user_id: UUID, encrypted_refresh_token: bytes, audience: TokenAudience
 ) -> str:
     cipher = create_token_cipher(context.settings)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user = await session.get_one(User, user_id)
     try:
         refresh_token = cipher.decrypt(encrypted_refresh_token).decode()
@@ -105,7 +105,7 @@ async def _refresh_access_token(
             raise MailConnectionExpiredError from error
         return await get_mail_access_token(context, user_id, audience=audience)
 
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         connection = await transaction.session.get_one(MailConnection, user_id, with_for_update=True)
         # A disconnect, a reconnect or another refresh may have committed during the request.
         if _require_refresh_token(connection) == encrypted_refresh_token:
@@ -115,13 +115,13 @@ async def _refresh_access_token(
 
 async def _mark_connection_expired(context: AppContext, user_id: UUID, rejected_token: bytes) -> bool:
     """Return False, and change nothing, if `rejected_token` was replaced in the meantime."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         connection = await transaction.session.get_one(MailConnection, user_id, with_for_update=True)
         if connection.encrypted_refresh_token != rejected_token:
             return False
         connection.status = MailConnectionStatus.EXPIRED
         clear_tokens(connection)
-        transaction.save(connection)
+        transaction.save_row(connection)
     return True
 
 

@@ -22,7 +22,7 @@ async def lock_organization(transaction: Transaction, org_id: UUID) -> None:
 @asynccontextmanager
 async def write_as_admin(context: AppContext, admin: User) -> AsyncIterator[Transaction]:
     """Lock the organization, then recheck `admin`, whom a concurrent request may have demoted or removed."""
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await lock_organization(transaction, admin.org_id)
         current_admin = await get_active_user(transaction, admin.id)
         if current_admin.role is not UserRole.ADMIN:

@@ -13,7 +13,7 @@ from app.services.organization_locks import lock_organization
 async def create_organization(context: AppContext, *, name: str, tenant_id: UUID, admin_email: str) -> Invite:
     """Invite an admin to the organization with this `name` and `tenant_id`, creating it if absent."""
     email = normalize_email(admin_email)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         organization = await transaction.session.scalar(
             select(Organization).where(Organization.tenant_id == tenant_id, Organization.name == name)
         )

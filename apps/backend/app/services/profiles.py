@@ -16,8 +16,8 @@ async def get_active_user(transaction: Transaction, user_id: UUID) -> User:
 
 
 async def update_profile(context: AppContext, user_id: UUID, changes: ProfileUpdate) -> User:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         user = await get_active_user(transaction, user_id)
         user.sqlmodel_update(changes.model_dump(exclude_none=True))
-        transaction.save(user)
+        transaction.save_row(user)
     return user

@@ -31,7 +31,7 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: UUI
     timestamp = get_utc_now().timestamp()
     window_seconds = limit.window.total_seconds()
     end_timestamp = (timestamp // window_seconds + 1) * window_seconds
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         result = await session.exec(
             insert(RateLimitWindow)
             .values(
@@ -53,7 +53,7 @@ async def enforce_rate_limit(context: AppContext, limit: RateLimit, subject: UUI
 
 
 async def prune_rate_limit_windows(context: AppContext) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             delete(RateLimitWindow).where(col(RateLimitWindow.ends_at) < get_utc_now())
         )

@@ -64,7 +64,7 @@ async def authenticate_token(context: AppContext, token: str) -> Authentication:
         )
     except jwt.InvalidTokenError as error:
         raise InvalidTokenError from error
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         parameters = {"user_id": UUID(claims["sub"]), "session_id": UUID(claims["jti"])}
         row = (await session.exec(USER_AND_SESSION_QUERY, params=parameters)).first()
     if row is None:
@@ -88,5 +88,5 @@ async def revoke_sessions(transaction: Transaction, user_id: UUID, session_id: U
 
 
 async def prune_sessions(context: AppContext) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(delete(UserSession).where(col(UserSession.expires_at) < get_utc_now()))

@@ -45,7 +45,7 @@ async def start_sign_in(context: AppContext, start: SignInStart, client_address:
 async def complete_sign_in(context: AppContext, completion: AuthorizationCompletion) -> SignInResult:
     flow = await consume_flow(context, completion, user_id=None)
     identity = await context.entra.redeem_authorization_response(flow.request_secrets, flow.provider_response)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await _lock_account(transaction, identity)
         member = await _find_member(transaction.session, identity)
         if member is None:
@@ -57,7 +57,7 @@ async def complete_sign_in(context: AppContext, completion: AuthorizationComplet
 
 
 async def sign_out(context: AppContext, authentication: Authentication) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await revoke_sessions(transaction, authentication.user.id, authentication.session_id)
 
 
@@ -84,7 +84,7 @@ async def _refresh_profile(transaction: Transaction, member: User, identity: Ent
     email = _parse_email(identity)
     if email is not None and _is_email_trusted(identity, organization):
         user.email = email
-    user_transaction.save(user)
+    user_transaction.save_row(user)
     return user
 
 
@@ -117,7 +117,7 @@ async def _accept_invite(transaction: Transaction, identity: EntraIdentity) -> U
     user.display_name = identity.display_name
     user.role = invite.role
     user.status = UserStatus.ACTIVE
-    user_transaction.save(user)
+    user_transaction.save_row(user)
     return user
 
 

@@ -38,7 +38,7 @@ async def list_members(context: AppContext, org_id: UUID, cursor: str | None) ->
     if cursor is not None:
         after = decode_cursor(MemberCursor, cursor)
         query = query.where(tuple_(*sort_key) > tuple_(func.lower(after.display_name), literal(after.id)))
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         users = (await session.exec(query.limit(MEMBER_PAGE_SIZE + 1))).all()
     page = Page[MemberPublic](items=[MemberPublic.model_validate(user) for user in users[:MEMBER_PAGE_SIZE]])
     if len(users) > MEMBER_PAGE_SIZE:
@@ -53,7 +53,7 @@ async def change_role(context: AppContext, admin: User, user_id: UUID, role: Use
             await _require_another_admin(transaction.session, member)
         member_transaction = await lock_user(transaction, member.id)
         member.role = role
-        member_transaction.save(member)
+        member_transaction.save_row(member)
     return member
 
 
@@ -63,7 +63,7 @@ async def remove_member(context: AppContext, admin: User, user_id: UUID) -> None
         await _require_another_admin(transaction.session, member)
         member_transaction = await lock_user(transaction, member.id)
         member.status = UserStatus.REMOVED
-        member_transaction.save(member)
+        member_transaction.save_row(member)
         await revoke_sessions(transaction, member.id)
         await interrupt_replies(member_transaction)
         await erase_mailbox(member_transaction)

@@ -23,13 +23,13 @@ def create_token_cipher(settings: Settings) -> MultiFernet:
 async def rotate_token_encryption(context: AppContext) -> RotationResult:
     """Re-encrypt every refresh token with the first key, and drop the cached access tokens."""
     cipher = create_token_cipher(context.settings)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user_ids = await session.exec(
             select(MailConnection.user_id).where(col(MailConnection.encrypted_refresh_token).is_not(None))
         )
     result = RotationResult()
     for user_id in user_ids:
-        async with context.database.write() as transaction:
+        async with context.database.begin_transaction() as transaction:
             connection = await transaction.session.get_one(MailConnection, user_id, with_for_update=True)
             if connection.encrypted_refresh_token is None:
                 continue

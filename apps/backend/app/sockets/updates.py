@@ -62,7 +62,7 @@ async def _serve_socket(websocket: WebSocket, context: AppContext, token: str) -
     if socket_counts[user_id] >= MAX_SOCKETS_PER_USER:
         raise TooManySocketsError
     socket_counts[user_id] += 1
-    with context.events.subscribe(user_id) as events:
+    with context.events.subscribe_to_user(user_id) as events:
         tasks = [
             asyncio.create_task(_forward_events(websocket, context, token, events)),
             asyncio.create_task(_wait_for_disconnect(websocket)),

@@ -35,7 +35,7 @@ class CeleryJobQueue:
     def __init__(self, celery: Celery) -> None:
         self._celery = celery
 
-    async def enqueue(self, request: JobRequest) -> None:
+    async def enqueue_job(self, request: JobRequest) -> None:
         job_name = request.function.__name__
         try:
             await asyncio.to_thread(

@@ -87,7 +87,7 @@ async def add_usage(context: Context, email: Email, body: UsageRequest) -> None:
     user = await find_active_user(context, email)
     if user is None:
         raise HTTPException(404, f"{email} is not a member.")
-    async with context.database.write_for_user(user.id) as transaction:
+    async with context.database.begin_user_transaction(user.id) as transaction:
         await record_usage(transaction, user.timezone, body.days)
 
 

@@ -59,7 +59,7 @@ def register_accounts(fakes: FakeServices, people: dict[str, Person]) -> None:
 
 
 async def seed_organization(context: AppContext, people: dict[str, Person]) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         organization = await ensure_organization(transaction, people[MAIN_LOGIN].email)
         if await transaction.session.scalar(select(Invite.id).where(Invite.org_id == organization.id)):
             return
@@ -99,7 +99,7 @@ async def seed_user(transaction: Transaction, organization: Organization, person
     await transaction.session.flush()
 
     user_transaction = await lock_user(transaction, user.id)
-    user_transaction.save(user)
+    user_transaction.save_row(user)
     await record_usage(user_transaction, user.timezone, build_usage_days(person.daily_message_counts))
     return user_transaction
 

@@ -42,7 +42,7 @@ def seed_workspace(transaction: UserTransaction) -> None:
         for fact in seed.memories:
             memory = Memory(user_id=transaction.user_id, fact=fact, source_conversation_id=conversation_id)
             memory.created_at = memory.updated_at = at
-            transaction.save(memory)
+            transaction.save_row(memory)
         if seed.note:
             save_note(transaction, seed.note, conversation_id, at)
 
@@ -55,7 +55,7 @@ def save_conversation(transaction: UserTransaction, seed: SeedConversation, at: 
     reply = build_message(conversation, MessageRole.ASSISTANT, seed.reply, at + REPLY_DELAY)
     reply.reply_to_id = question.id
     for row in (conversation, question, reply):
-        transaction.save(row)
+        transaction.save_row(row)
     return conversation.id
 
 
@@ -84,4 +84,4 @@ def save_note(transaction: UserTransaction, seed: SeedNote, conversation_id: UUI
         content_version=transaction.version,
         updated_at=at,
     )
-    transaction.save(note)
+    transaction.save_row(note)

@@ -47,19 +47,22 @@ async def fast_forward(context, recovery_job, *members):
     past = get_utc_now() - timedelta(seconds=1)
     for column in DEADLINE_COLUMNS_BY_RECOVERY_JOB[recovery_job]:
         model = column.class_
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             await session.exec(
                 update(model)
                 .where(model.user_id.in_([member.user_id for member in members]), column.is_not(None))
                 .values({column: past})
             )
-    await context.jobs.enqueue(JobRequest(recovery_job))
+    await context.jobs.enqueue_job(JobRequest(recovery_job))
 
 
 @asynccontextmanager
 async def block_writes(context, member):
     """Pauses the member's next write. Yields a function that waits for it and returns its connection."""
-    async with context.database.write() as transaction, context.database.read() as observer:
+    async with (
+        context.database.begin_transaction() as transaction,
+        context.database.open_session() as observer,
+    ):
         await transaction.session.exec(
             select(ChangeCounter).filter_by(user_id=member.user_id).with_for_update()
         )

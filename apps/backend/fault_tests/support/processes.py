@@ -4,6 +4,7 @@ import os
 import signal
 import socket
 import subprocess
+from abc import ABC, abstractmethod
 from contextlib import suppress
 from pathlib import Path
 from typing import NamedTuple
@@ -31,7 +32,7 @@ def is_port_open(port):
         return connection.connect_ex((LOOPBACK_ADDRESS, port)) == 0
 
 
-class ServerProcess:
+class ServerProcess(ABC):
     """Appends to `log_path` (standard error) and `output_path` (standard output) across restarts."""
 
     def __init__(self, name, log_directory: Path):
@@ -77,8 +78,9 @@ class ServerProcess:
 
         await wait_until(is_ready)
 
+    @abstractmethod
     def is_ready(self):
-        raise NotImplementedError
+        """Returns whether the process has finished starting."""
 
     def read_current_log(self):
         """Returns what the process logged since its last start."""

@@ -54,12 +54,12 @@ async def list_member_emails(client):
 
 
 async def count_rows(context, model):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await session.scalar(select(func.count()).select_from(model))
 
 
 async def get_mail_connection(context, member):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await session.get(MailConnection, member.user_id)
 
 
@@ -78,7 +78,7 @@ async def wait_for_lock_waiters(context, waiter_count):
     )
 
     async def has_waiters():
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             return await session.scalar(query) >= waiter_count
 
     await wait_until(has_waiters)
@@ -94,13 +94,13 @@ async def queue_on_lock(context, requests):
 
 
 async def run_queued_on_organization_lock(context, *requests):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(select(Organization).with_for_update())
         tasks = await queue_on_lock(context, requests)
     return await asyncio.gather(*tasks)
 
 
 async def run_queued_on_counter_lock(context, user_id, *requests):
-    async with context.database.write_for_user(user_id):
+    async with context.database.begin_user_transaction(user_id):
         tasks = await queue_on_lock(context, requests)
     return await asyncio.gather(*tasks)

@@ -47,7 +47,7 @@ def is_skipped(wall_time):
 
 
 async def add_usage(context, member, *days):
-    async with context.database.write_for_user(member.user_id) as transaction:
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
         await record_usage(transaction, "UTC", list(days))
 
 
@@ -75,7 +75,7 @@ async def count_statements(context, request):
 
 
 async def add_members_with_a_year_of_activity(context, admin, member_count):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         org_id = (await transaction.session.get_one(User, admin.user_id)).org_id
         transaction.session.add_all(
             User(
@@ -119,7 +119,7 @@ async def test_each_activity_saves_its_minutes(context, member, field, expected_
 
 
 async def test_event_that_is_recorded_twice_saves_time_once(context, member):
-    async with context.database.write_for_user(member.user_id) as transaction:
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
         await record_activity(transaction, ActivityType.NOTE_CREATED, "first")
         await record_activity(transaction, ActivityType.NOTE_CREATED, "first", "second")
 
@@ -131,7 +131,7 @@ async def test_week_starts_on_monday_in_the_members_time_zone(context, time_mach
     time_machine.move_to(monday + timedelta(hours=1))
     member = await create_member(is_connected=False)
     await member.client.patch("/me", json={"timezone": "Pacific/Auckland"})
-    async with context.database.write_for_user(member.user_id) as transaction:
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
         for at in (monday - timedelta(seconds=1), monday):
             await record_activity(transaction, ActivityType.NOTE_CREATED, uuid4(), at=at)
 

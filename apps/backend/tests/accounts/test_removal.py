@@ -168,7 +168,7 @@ async def test_sign_in_that_races_with_removal_leaves_no_session(
         context, colleague.user_id, remove_colleague(), attempt_sign_in(anonymous_client, colleague.email)
     )
 
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         assert (
             await session.scalar(select(UserSession).where(UserSession.user_id == colleague.user_id)) is None
         )
@@ -196,7 +196,7 @@ async def test_removal_revokes_an_invite_to_the_members_changed_address(
     context, client, colleague, remove_colleague
 ):
     invite = await create_invite(client)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         (await transaction.session.get_one(User, colleague.user_id)).email = invite["email"]
 
     await remove_colleague()

@@ -7,7 +7,7 @@ from tests.accounts.helpers import get_error, run_queued_on_organization_lock
 
 
 async def count_admins(context):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         admins = await session.exec(
             select(User).where(User.role == UserRole.ADMIN, User.status == UserStatus.ACTIVE)
         )

@@ -151,7 +151,7 @@ async def test_mail_with_deadline_is_included_among_many_newer_open_mails(
     for index in range(15):
         member.mailbox.deliver_message(subject=f"Invoice {index}", text="Can you approve the invoice?")
     await member.sync_mail()
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             update(EmailItem).filter_by(id=budget_mail.id).values(due_at=get_utc_now())
         )

@@ -11,7 +11,7 @@ from tests.polling import wait_until
 
 async def abandon_reply(context, reply):
     """Leaves the row as a killed API process does: still sending, with an expired lease."""
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             update(Message)
             .filter_by(id=reply["id"])
@@ -104,7 +104,7 @@ async def test_lease_is_renewed_while_model_is_silent(chat, context, fake_model)
     reply_id = (await chat.get_reply(paused.message_id))["id"]
 
     async def get_lease_expiry():
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             return await session.scalar(select(Message.lease_expires_at).filter_by(id=reply_id))
 
     first_expiry = await get_lease_expiry()

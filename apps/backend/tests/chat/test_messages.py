@@ -13,7 +13,7 @@ from tests.chat.helpers import Chat, create_id, list_feed_rows, script_reply
 
 
 async def list_rows(context, model):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return (await session.exec(select(model))).all()
 
 
@@ -152,7 +152,7 @@ async def test_retried_reply_records_one_activity_event(chat, context, fake_mode
 
 async def test_offline_message_counts_on_day_it_was_written(chat, context):
     written_at = get_utc_now() - timedelta(days=2)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(User).values(created_at=written_at - timedelta(days=1)))
 
     await chat.send_message("Hello", createdAt=written_at.isoformat())

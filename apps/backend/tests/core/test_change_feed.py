@@ -13,15 +13,15 @@ from app.services.changes import DELETION_RETENTION, PAGE_SIZE, prune_deletions
 
 async def save_memories(context, member, count=1):
     memories = [Memory(user_id=member.user_id, fact=f"Fact {uuid4()}") for _ in range(count)]
-    async with context.database.write_for_user(member.user_id) as transaction:
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
         for memory in memories:
-            transaction.save(memory)
+            transaction.save_row(memory)
     return memories
 
 
 async def delete_memory(context, memory):
-    async with context.database.write_for_user(memory.user_id) as transaction:
-        await transaction.delete(memory)
+    async with context.database.begin_user_transaction(memory.user_id) as transaction:
+        await transaction.delete_row(memory)
 
 
 async def prune_after_retention(context):
@@ -64,8 +64,8 @@ async def test_feed_reports_a_deletion(context, member):
 
 
 async def test_slow_transaction_is_not_skipped_by_a_later_one(context, member):
-    async with context.database.write_for_user(member.user_id) as transaction:
-        transaction.save(Memory(user_id=member.user_id, fact="Slow"))
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
+        transaction.save_row(Memory(user_id=member.user_id, fact="Slow"))
         later_write = asyncio.create_task(save_memories(context, member))
         cursor = (await get_page(member))["nextCursor"]
     await later_write
@@ -99,7 +99,7 @@ async def test_new_device_pages_past_pruned_deletions(context, member):
 
 async def test_cursor_issued_before_a_restore_from_backup_is_gone(context, member):
     cursor = (await get_page(member))["nextCursor"]
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(ChangeCounter).values(version=col(ChangeCounter.version) - 1))
 
     response = await member.client.get("/changes", params={"cursor": cursor})

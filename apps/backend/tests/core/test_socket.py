@@ -40,7 +40,7 @@ async def test_write_announces_changes(client, socket):
 async def test_another_users_event_is_not_forwarded(context, member, create_member, socket):
     other_member = await create_member()
 
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         await publish_event(session, other_member.user_id, {"type": "reply_delta", "text": "theirs"})
         await publish_event(session, member.user_id, {"type": "reply_delta", "text": "mine"})
 

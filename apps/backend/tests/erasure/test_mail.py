@@ -62,7 +62,7 @@ async def send_draft(member, word):
 
 
 async def backdate_column(context, column, age):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         value = get_utc_now() - age - timedelta(seconds=1)
         await transaction.session.exec(update(column.class_).values({column: value}))
 

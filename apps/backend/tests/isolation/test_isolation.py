@@ -48,7 +48,7 @@ async def read_owned_rows(context, owner, teammate):
     }
     conditions[User.__table__] = User.id.in_(user_ids)
     conditions[Invite.__table__] = Invite.invited_by == owner.user_id
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return {
             table.name: sorted(map(repr, await session.exec(select(*table.c).where(condition))))
             for table, condition in conditions.items()

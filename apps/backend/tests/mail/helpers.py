@@ -46,7 +46,7 @@ async def get_changes(client, cursor):
 
 
 async def set_email_columns(context, email_id, **values):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(EmailItem).where(EmailItem.id == email_id).values(**values))
 
 

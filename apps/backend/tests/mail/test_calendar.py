@@ -21,7 +21,7 @@ async def list_days_with_events(context, member, timezone):
     await member.client.patch("/me", json={"timezone": timezone})
     await member.sync_mail()
     days = [TOMORROW + timedelta(days=offset) for offset in (-1, 0, 1)]
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user = await session.get(User, member.user_id)
         return [day for day in days if await list_events(session, user, day)]
 

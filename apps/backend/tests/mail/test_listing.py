@@ -5,7 +5,7 @@ from tests.mail.helpers import create_synced_email, deliver_messages, list_email
 
 
 async def search_email_ids(context, member, text):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return [email.id for email in await search_emails(session, member.user_id, text, limit=5)]
 
 

@@ -37,7 +37,7 @@ async def start_held_sync(context, member):
 
 async def expire_sync_times(context):
     past = subtract_from_now(seconds=1)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(MailboxSync).values(locked_until=past, next_sync_at=past))
 
 
@@ -81,7 +81,7 @@ async def test_resync_sends_no_unchanged_row_to_devices(member):
 
 async def test_cursor_on_another_origin_starts_a_resync(context, member):
     other_origin = context.settings.public_url
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(FolderCursor).values(link=f"{other_origin}/health"))
 
     email_id = await create_synced_email(member)
@@ -119,7 +119,7 @@ async def test_sync_commits_nothing_after_a_disconnect(context, member):
 async def test_sync_commits_nothing_after_losing_its_lease(context, member):
     member.mailbox.deliver_message()
     finish_sync = await start_held_sync(context, member)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(update(MailboxSync).values(lease_id=uuid4()))
 
     await finish_sync()

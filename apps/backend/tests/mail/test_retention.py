@@ -16,7 +16,7 @@ from tests.mail.helpers import (
 
 
 async def list_rows(context, *models):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return [row for model in models for row in await session.exec(select(model))]
 
 

@@ -60,9 +60,9 @@ async def test_facts_that_differ_in_symbols_are_distinct(client):
 
 async def test_oldest_memory_is_dropped_over_cap(client, context, member):
     await create_memory(client, "Oldest")
-    async with context.database.write_for_user(member.user_id) as transaction:
+    async with context.database.begin_user_transaction(member.user_id) as transaction:
         for index in range(499):
-            transaction.save(Memory(user_id=member.user_id, fact=f"Fact {index}"))
+            transaction.save_row(Memory(user_id=member.user_id, fact=f"Fact {index}"))
 
     await create_memory(client, "Newest")
 

@@ -26,7 +26,7 @@ def run_extraction(context, jobs):
     """Ends every conversation's idle period, and runs the periodic job."""
 
     async def run_extraction():
-        async with context.database.write() as transaction:
+        async with context.database.begin_transaction() as transaction:
             await transaction.session.exec(
                 update(Conversation)
                 .where(col(Conversation.extraction_due_at).is_not(None))

@@ -109,5 +109,5 @@ async def test_old_receipts_are_pruned(client, context):
     with time_machine.travel(get_utc_now() + timedelta(days=61)):
         await prune_save_receipts(context)
 
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         assert (await session.exec(select(NoteSaveReceipt))).all() == []

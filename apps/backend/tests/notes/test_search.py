@@ -5,7 +5,7 @@ from tests.notes.helpers import create_note
 
 
 async def search_titles(context, member, text):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return [note.title for note in await search_notes(session, member.user_id, text, limit=5)]
 
 

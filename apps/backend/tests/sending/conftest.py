@@ -49,7 +49,7 @@ class Sender:
 
     async def expire_lease(self):
         """Ends the draft's lease or backoff, as the passing of time would."""
-        async with self._context.database.write() as transaction:
+        async with self._context.database.begin_transaction() as transaction:
             await transaction.session.exec(
                 update(Draft).where(col(Draft.due_at).is_not(None)).values(due_at=get_utc_now())
             )
@@ -60,7 +60,7 @@ class Sender:
         await self._member.jobs.run_pending()
 
     async def count_ai_draft_events(self):
-        async with self._context.database.read() as session:
+        async with self._context.database.open_session() as session:
             events = await session.exec(
                 select(ActivityEvent).where(ActivityEvent.type == ActivityType.AI_DRAFT_SENT)
             )

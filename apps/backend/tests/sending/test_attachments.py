@@ -27,7 +27,7 @@ def list_files(message):
 
 
 async def count_uploads(context):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return len((await session.exec(select(Upload))).all())
 
 

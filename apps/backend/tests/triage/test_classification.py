@@ -10,7 +10,7 @@ from tests.triage.helpers import REQUEST_TEXT, get_email, script_triage, sync_on
 
 
 async def list_activity_types(context):
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return list(await session.exec(select(ActivityEvent.type)))
 
 

@@ -121,7 +121,7 @@ async def test_mail_beyond_one_batch_is_classified(member, fake_model):
 
 
 async def test_mail_of_a_killed_job_is_classified_after_its_lease_expires(member, context):
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         expires_at = get_utc_now() + timedelta(minutes=1)
         transaction.session.add(TriageLease(user_id=member.user_id, holder_id=uuid4(), expires_at=expires_at))
     message = member.mailbox.deliver_message(text=REQUEST_TEXT)

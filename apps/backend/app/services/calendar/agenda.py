@@ -15,7 +15,7 @@ from app.schemas.events import CalendarEventPublic
 
 async def get_today_agenda(context: AppContext, user: User) -> Page[CalendarEventPublic]:
     today = get_utc_now().astimezone(ZoneInfo(user.timezone)).date()
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         events = await list_events(session, user, today)
     return Page[CalendarEventPublic].model_validate({"items": events})
 

@@ -37,7 +37,7 @@ async def sync_calendar(lease: SyncLease, graph: GraphClient) -> None:
         logger.warning("calendar_not_synced", reason=str(error))
         return
     events = {event.id: _convert_event(event, lease.user_id) for event in graph_events if _is_attended(event)}
-    async with lease.context.database.read() as session:
+    async with lease.context.database.open_session() as session:
         stored_events = await session.exec(
             select(CalendarEvent).where(CalendarEvent.user_id == lease.user_id)
         )
@@ -49,11 +49,11 @@ async def sync_calendar(lease: SyncLease, graph: GraphClient) -> None:
     ]
     if not removed_ids and not changed_events:
         return
-    async with lease.write_for_user() as transaction:
+    async with lease.begin_user_transaction() as transaction:
         await transaction.delete_where(CalendarEvent, col(CalendarEvent.id).in_(removed_ids))
         for event in changed_events:
             is_stored = event.id in stored_values
-            transaction.save(await transaction.session.merge(event) if is_stored else event)
+            transaction.save_row(await transaction.session.merge(event) if is_stored else event)
 
 
 def _is_attended(event: GraphEvent) -> bool:

@@ -14,25 +14,25 @@ from app.services.deletions import is_deleted
 async def rename_conversation(
     context: AppContext, user_id: UUID, conversation_id: UUID, title: str
 ) -> ConversationPublic:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         conversation = await transaction.session.get(Conversation, (user_id, conversation_id))
         if conversation is None:
             raise NotFoundError
         conversation.title = " ".join(title.split())
-        transaction.save(conversation)
+        transaction.save_row(conversation)
     return ConversationPublic.model_validate(conversation)
 
 
 async def delete_conversation(context: AppContext, user_id: UUID, conversation_id: UUID) -> None:
     """Erase the conversation and its messages. Its notes and memories remain, unlinked."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         conversation = await transaction.session.get(Conversation, (user_id, conversation_id))
         if conversation is None:
             if await is_deleted(transaction, Conversation, conversation_id):
                 return
             raise NotFoundError
         await transaction.delete_where(Message, col(Message.conversation_id) == conversation_id)
-        await transaction.delete(conversation)
+        await transaction.delete_row(conversation)
         await transaction.session.exec(
             update(Note)
             .filter_by(user_id=user_id, conversation_id=conversation_id)

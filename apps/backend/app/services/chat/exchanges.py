@@ -44,7 +44,7 @@ def derive_reply_id(message_id: UUID) -> UUID:
 async def store_exchange(
     context: AppContext, user: User, conversation_id: UUID, request: MessageCreate
 ) -> Exchange:
-    async with context.database.write_for_user(user.id) as transaction:
+    async with context.database.begin_user_transaction(user.id) as transaction:
         message = await transaction.session.get(Message, (user.id, request.id))
         if message is not None:
             return await _reuse_exchange(transaction, user, conversation_id, message, request.attempt)
@@ -88,7 +88,7 @@ async def _create_exchange(
     conversation.updated_at = reply.created_at
     conversation.event_id = request.event_id or conversation.event_id
     for row in (conversation, message, reply):
-        transaction.save(row)
+        transaction.save_row(row)
     return Exchange(user, conversation, message, reply, holds_lease=True)
 
 
@@ -123,5 +123,5 @@ async def _reuse_exchange(
     is_retry = attempt > reply.attempt and (reply.status is MessageStatus.FAILED or reply.is_stopped)
     if is_retry:
         reply.sqlmodel_update(_build_reply(message, attempt))
-        transaction.save(reply)
+        transaction.save_row(reply)
     return Exchange(user, conversation, message, reply, holds_lease=is_retry)

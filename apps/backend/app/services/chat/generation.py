@@ -106,7 +106,7 @@ async def _renew_lease(
         )
         .returning(col(Message.id), *(build_notification(reply.user_id, event) for event in events))
     )
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return (await session.exec(statement)).first() is not None
 
 
@@ -114,7 +114,7 @@ async def _store_outcome(
     context: AppContext, exchange: Exchange, progress: ReplyProgress, error_code: str | None
 ) -> None:
     proposals = [] if error_code else progress.proposals
-    async with context.database.write_for_user(exchange.user.id) as transaction:
+    async with context.database.begin_user_transaction(exchange.user.id) as transaction:
         outcome = await transaction.session.exec(
             _update_leased_reply(exchange.reply).values(
                 status=MessageStatus.FAILED if error_code else MessageStatus.SENT,

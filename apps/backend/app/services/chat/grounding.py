@@ -48,7 +48,7 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
         # The full-text searches take longest, so they run beside the other queries.
         matching_emails = tasks.create_task(_find_matching_emails(context, user.id, query))
         matching_notes = tasks.create_task(_find_matching_notes(context, user.id, query))
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             history = await retrieval.list_earlier_messages(session, exchange.message)
             memories = await find_relevant_memories(session, user.id, query)
             mail_status = await session.scalar(MAIL_STATUS_QUERY, {"user_id": user.id})
@@ -72,17 +72,17 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
 async def _load_meeting(context: AppContext, conversation: Conversation) -> CalendarEvent | None:
     if conversation.event_id is None:
         return None
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await session.get(CalendarEvent, (conversation.user_id, conversation.event_id))
 
 
 async def _find_matching_emails(context: AppContext, user_id: UUID, query: str) -> list[EmailItem]:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await search_emails(session, user_id, query, limit=MATCHING_EMAIL_COUNT)
 
 
 async def _find_matching_notes(context: AppContext, user_id: UUID, query: str) -> list[Note]:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await search_notes(session, user_id, query, limit=MATCHING_NOTE_COUNT)
 
 

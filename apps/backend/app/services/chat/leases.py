@@ -20,7 +20,7 @@ def compute_lease_expiry() -> datetime:
 
 
 async def fail_interrupted_replies(context: AppContext) -> None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user_ids = await session.exec(
             select(Message.user_id).where(col(Message.lease_expires_at) < get_utc_now()).distinct()
         )
@@ -29,7 +29,7 @@ async def fail_interrupted_replies(context: AppContext) -> None:
 
 
 async def fail_expired_leases(context: AppContext, user_id: UUID) -> None:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         await interrupt_replies(transaction, col(Message.lease_expires_at) < get_utc_now())
 
 

@@ -25,12 +25,12 @@ async def send_message(
     if exchange.holds_lease:
         await generate_reply(context, exchange)
         # Enqueued after the reply, so that a slow broker never delays the first token.
-        await context.jobs.enqueue(
+        await context.jobs.enqueue_job(
             JobRequest(extract_memories, (user.id, conversation_id), context.settings.memory_idle_seconds)
         )
 
     reply = await wait_for_reply(context, ReplyKey(user.id, conversation_id, request.id))
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         conversation = await session.get(Conversation, (user.id, conversation_id))
     if conversation is None:
         raise NotFoundError

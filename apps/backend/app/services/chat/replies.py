@@ -27,13 +27,13 @@ class ReplyKey:
 
 
 async def get_reply(context: AppContext, key: ReplyKey) -> MessagePublic:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return MessagePublic.model_validate(await _load_reply(session, key))
 
 
 async def wait_for_reply(context: AppContext, key: ReplyKey) -> MessagePublic:
     while True:
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             reply = await _load_reply(session, key)
         if reply.lease_expires_at is None:
             return MessagePublic.model_validate(reply)
@@ -45,19 +45,19 @@ async def wait_for_reply(context: AppContext, key: ReplyKey) -> MessagePublic:
 
 async def stop_reply(context: AppContext, key: ReplyKey, attempt: int | None) -> MessagePublic:
     """End the lease and keep the text so far. The generating process aborts at its next renewal."""
-    async with context.database.write_for_user(key.user_id) as transaction:
+    async with context.database.begin_user_transaction(key.user_id) as transaction:
         reply = await _load_reply(transaction.session, key, for_update=True)
         if reply.status is MessageStatus.SENDING and attempt in (None, reply.attempt):
             reply.status = MessageStatus.SENT
             reply.is_stopped = True
             reply.lease_expires_at = None
-            transaction.save(reply)
+            transaction.save_row(reply)
     return MessagePublic.model_validate(reply)
 
 
 async def accept_proposal(context: AppContext, key: ReplyKey, proposal_id: UUID) -> MessagePublic:
     """Record the user's tap. The app performs the action itself, through its outbox."""
-    async with context.database.write_for_user(key.user_id) as transaction:
+    async with context.database.begin_user_transaction(key.user_id) as transaction:
         reply = await _load_reply(transaction.session, key)
         proposals = MessagePublic.model_validate(reply).proposals
         accepted = next((proposal for proposal in proposals if proposal.id == proposal_id), None)
@@ -66,7 +66,7 @@ async def accept_proposal(context: AppContext, key: ReplyKey, proposal_id: UUID)
         if accepted.accepted_at is None:
             accepted.accepted_at = get_utc_now()
             reply.proposals = [proposal.model_dump(mode="json") for proposal in proposals]
-            transaction.save(reply)
+            transaction.save_row(reply)
     return MessagePublic.model_validate(reply)
 
 

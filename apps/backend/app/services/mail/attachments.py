@@ -70,7 +70,7 @@ def describe_listed_attachments(attachments: Sequence[GraphAttachment], html: st
 async def open_attachment_download(
     context: AppContext, user_id: UUID, email_id: str, attachment_id: str
 ) -> AsyncIterator[AttachmentDownload]:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         email = await session.get(EmailItem, (user_id, email_id))
     attachments = email.attachments if email else []
     attachment = next((attachment for attachment in attachments if attachment["id"] == attachment_id), None)

@@ -34,7 +34,7 @@ MAX_PAGES_PER_RUN = 40
 
 async def sync_folder(lease: SyncLease, graph: GraphClient, folder: MailFolder, *, is_backfill: bool) -> bool:
     """Return whether pages remain. Outside a backfill, an enumeration stops after its first full page."""
-    async with lease.context.database.read() as session:
+    async with lease.context.database.open_session() as session:
         cursor = await session.get(FolderCursor, (lease.user_id, folder))
     if cursor is not None:
         if is_backfill and not cursor.has_more:
@@ -51,7 +51,7 @@ async def sync_folder(lease: SyncLease, graph: GraphClient, folder: MailFolder, 
 
 async def _store_newest_messages(lease: SyncLease, graph: GraphClient, cursor: FolderCursor) -> None:
     """Delta reports new mail only once the enumeration has ended, so until then the message list does."""
-    async with lease.context.database.read() as session:
+    async with lease.context.database.open_session() as session:
         user = await session.get_one(User, lease.user_id)
         newest_received_at = await session.scalar(
             select(func.max(EmailItem.received_at)).filter_by(user_id=user.id, folder=cursor.folder)
@@ -96,7 +96,7 @@ async def _download_pages(
 async def _prepare_pages(
     lease: SyncLease, graph: GraphClient, downloads: AsyncIterator[tuple[MessagePage, FolderCursor]]
 ) -> AsyncIterator[PreparedPage]:
-    async with lease.context.database.read() as session:
+    async with lease.context.database.open_session() as session:
         user = await session.get_one(User, lease.user_id)
     async for page, next_cursor in downloads:
         yield await prepare_page(lease.context, graph, user, page.value, next_cursor)

@@ -79,7 +79,7 @@ async def list_emails(context: AppContext, user_id: UUID, query: EmailQuery) -> 
     parameters = {"user_id": user_id, "search_query": search_query, "row_count": query.limit + 1}
     if query.cursor:
         parameters |= decode_cursor(EmailCursor, query.cursor).model_dump()
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         connection = await session.connection()
         rows = (await connection.execute(statement, parameters)).all()
     page = Page[EmailItemPublic].model_validate({"items": [row._asdict() for row in rows[: query.limit]]})

@@ -36,7 +36,7 @@ async def _wait_for_lease(context: AppContext, user_id: UUID) -> SyncLease:
     while asyncio.get_running_loop().time() < deadline:
         if lease := await acquire_sync_lease(context, user_id):
             return lease
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             state = await session.get(MailboxSync, user_id)
         if state and not state.lease_id and state.locked_until > get_utc_now():
             remaining_seconds = (state.locked_until - get_utc_now()).total_seconds()

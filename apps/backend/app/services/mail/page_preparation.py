@@ -64,7 +64,7 @@ def _merge_entry(page: PreparedPage, entry: GraphMessage) -> None:
 
 
 async def _convert_new_messages(context: AppContext, graph: GraphClient, page: PreparedPage) -> None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         stored_rows = await session.exec(
             select(EmailItem.id).where(
                 EmailItem.user_id == page.user.id, col(EmailItem.id).in_(page.complete_messages)

@@ -21,12 +21,12 @@ async def store_page(lease: SyncLease, page: PreparedPage) -> None:
     cursor = page.next_cursor
     completes_enumeration = cursor.enumeration_id is not None and not cursor.has_more
     if not (page.removed_ids or page.complete_messages or page.read_states or completes_enumeration):
-        async with lease.write() as cursor_transaction:
+        async with lease.begin_transaction() as cursor_transaction:
             await _save_cursor(cursor_transaction, cursor)
         return
 
     is_in_folder = col(EmailItem.folder) == cursor.folder
-    async with lease.write_for_user() as transaction:
+    async with lease.begin_user_transaction() as transaction:
         if page.removed_ids:
             await remove_emails(transaction, is_in_folder, col(EmailItem.id).in_(page.removed_ids))
         if page.complete_messages:
@@ -82,7 +82,7 @@ async def _insert_emails(transaction: UserTransaction, new_rows: list[EmailRows]
     emails = [rows.email for rows in kept_rows]
     await apply_thread_rules(transaction, [email for email in emails if email.id not in restored_ids])
     for email in emails:
-        transaction.save(email)
+        transaction.save_row(email)
     await transaction.session.flush()
     # One statement per table: with one per row, each write to the socket waits for the parsing thread's GIL.
     await transaction.session.exec(insert(EmailBody).values([rows.body.model_dump() for rows in kept_rows]))
@@ -90,7 +90,7 @@ async def _insert_emails(transaction: UserTransaction, new_rows: list[EmailRows]
         insert(EmailSearchEntry).values([rows.search_entry.model_dump() for rows in kept_rows])
     )
     if any(email.triage is Triage.PENDING for email in emails):
-        transaction.enqueue(triage_pending_mail, transaction.user_id)
+        transaction.enqueue_job(triage_pending_mail, transaction.user_id)
 
 
 async def _update_read_states(transaction: UserTransaction, read_states: dict[str, bool]) -> None:

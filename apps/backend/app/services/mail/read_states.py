@@ -37,11 +37,11 @@ async def push_read_states(context: AppContext, user_id: UUID) -> None:
             logger.warning("read_state_not_pushed", code=error.code)
             return
         await _record_pushed_state(context, user_id, email_id, is_read=is_read)
-    await context.jobs.enqueue(JobRequest(push_read_states, (user_id,)))
+    await context.jobs.enqueue_job(JobRequest(push_read_states, (user_id,)))
 
 
 async def find_pending_read_state(context: AppContext, user_id: UUID) -> tuple[str, bool] | None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         # A random row keeps concurrent jobs apart, and one failing message from blocking the others.
         read_states = await session.exec(
             select(EmailItem.id, EmailItem.is_read)
@@ -61,7 +61,7 @@ async def _push_read_state(graph: GraphClient, email_id: str, *, is_read: bool) 
 
 
 async def _record_pushed_state(context: AppContext, user_id: UUID, email_id: str, *, is_read: bool) -> None:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         # The row stays pending if the user changed it again during the request.
         await transaction.session.exec(
             update(EmailItem)

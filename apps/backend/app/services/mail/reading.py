@@ -29,7 +29,7 @@ logger = structlog.get_logger()
 
 
 async def get_email_detail(context: AppContext, user_id: UUID, email_id: str) -> EmailDetail:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         email = await session.get(EmailItem, (user_id, email_id))
         body = await session.get(EmailBody, (user_id, email_id))
     if email is None or body is None:
@@ -71,10 +71,10 @@ async def _load_attachments(
 async def _save_attachments(
     context: AppContext, email: EmailItem, attachments: list[EmailAttachment]
 ) -> EmailItem:
-    async with context.database.write_for_user(email.user_id) as transaction:
+    async with context.database.begin_user_transaction(email.user_id) as transaction:
         current_email = await transaction.session.get(EmailItem, (email.user_id, email.id))
         if current_email is None:
             raise EmailNotFoundError
         current_email.attachments, current_email.has_unlisted_attachments = attachments, False
-        transaction.save(current_email)
+        transaction.save_row(current_email)
     return current_email

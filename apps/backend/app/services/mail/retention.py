@@ -23,12 +23,12 @@ async def prune_expired_mail(context: AppContext) -> None:
     cutoff = get_retention_cutoff()
     is_expired = _build_expiry_condition(cutoff)
     has_expired_mail = select(EmailItem.id).where(EmailItem.user_id == MailConnection.user_id, is_expired)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user_ids = await session.exec(select(MailConnection.user_id).where(has_expired_mail.exists()))
     for user_id in user_ids:
-        async with context.database.write_for_user(user_id) as user_transaction:
+        async with context.database.begin_user_transaction(user_id) as user_transaction:
             await delete_emails(user_transaction, is_expired)
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(delete(RemovedEmail).where(col(RemovedEmail.removed_at) < cutoff))
 
 

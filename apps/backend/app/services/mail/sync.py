@@ -52,7 +52,7 @@ async def schedule_mailbox_syncs(context: AppContext) -> None:
             or_(col(MailboxSync.next_sync_at).is_(None), col(MailboxSync.next_sync_at) <= now),
         )
     )
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         # Postponing keeps workers that fall behind from receiving the same mailbox at every run.
         postponed_rows = await transaction.session.exec(
             insert(MailboxSync)
@@ -61,7 +61,7 @@ async def schedule_mailbox_syncs(context: AppContext) -> None:
             .returning(col(MailboxSync.user_id))
         )
         for user_id in postponed_rows.scalars():
-            transaction.enqueue(sync_mailbox, user_id)
+            transaction.enqueue_job(sync_mailbox, user_id)
 
 
 async def _run_sync_job(context: AppContext, user_id: UUID, *, is_backfill: bool) -> None:
@@ -96,12 +96,12 @@ async def run_sync(lease: SyncLease, *, is_backfill: bool) -> bool:
         await lease.release(next_sync_delay=next_sync_delay, lock_duration=lock_duration)
 
     if has_more:
-        await context.jobs.enqueue(JobRequest(backfill_mailbox, (user_id,)))
+        await context.jobs.enqueue_job(JobRequest(backfill_mailbox, (user_id,)))
     elif is_backfill:
         # Changes made during the backfill are reported only by the next delta round.
-        await context.jobs.enqueue(JobRequest(sync_mailbox, (user_id,)))
+        await context.jobs.enqueue_job(JobRequest(sync_mailbox, (user_id,)))
     if await find_pending_read_state(context, user_id):
-        await context.jobs.enqueue(JobRequest(push_read_states, (user_id,)))
+        await context.jobs.enqueue_job(JobRequest(push_read_states, (user_id,)))
     return has_more
 
 
@@ -120,7 +120,7 @@ async def _sync_folders_and_calendar(lease: SyncLease, *, is_backfill: bool) -> 
 
 
 async def _record_success(lease: SyncLease) -> None:
-    async with lease.context.database.write() as transaction:
+    async with lease.context.database.begin_transaction() as transaction:
         # The version stays, so that a sync with nothing new sends no row to the devices.
         result = await transaction.session.exec(
             update(MailConnection)
@@ -133,14 +133,14 @@ async def _record_success(lease: SyncLease) -> None:
         )
     if result.rowcount == 0:
         # Devices do need the first success, which tells an empty mailbox from one that is still loading.
-        async with lease.write_for_user() as user_transaction:
+        async with lease.begin_user_transaction() as user_transaction:
             connection = await user_transaction.session.get_one(MailConnection, lease.user_id)
             connection.status, connection.last_sync_at = MailConnectionStatus.CONNECTED, get_utc_now()
-            user_transaction.save(connection)
+            user_transaction.save_row(connection)
 
 
 async def _mark_connection_failed(lease: SyncLease) -> None:
-    async with lease.write_for_user() as transaction:
+    async with lease.begin_user_transaction() as transaction:
         connection = await transaction.session.get_one(MailConnection, lease.user_id)
         connection.status = MailConnectionStatus.ERROR
-        transaction.save(connection)
+        transaction.save_row(connection)

@@ -33,22 +33,22 @@ class SyncLease:
     id: UUID
 
     @asynccontextmanager
-    async def write(self) -> AsyncIterator[Transaction]:
+    async def begin_transaction(self) -> AsyncIterator[Transaction]:
         """A transaction that changes no feed row, and commits only while the lease is valid."""
-        async with self.context.database.write() as transaction:
+        async with self.context.database.begin_transaction() as transaction:
             await self._renew_lease(transaction)
             yield transaction
 
     @asynccontextmanager
-    async def write_for_user(self) -> AsyncIterator[UserTransaction]:
+    async def begin_user_transaction(self) -> AsyncIterator[UserTransaction]:
         """A transaction for feed rows, which commits only while the lease is valid."""
-        async with self.context.database.write_for_user(self.user_id) as transaction:
+        async with self.context.database.begin_user_transaction(self.user_id) as transaction:
             await self._renew_lease(transaction)
             yield transaction
 
     async def release(self, *, next_sync_delay: timedelta, lock_duration: timedelta = timedelta()) -> None:
         now = get_utc_now()
-        async with self.context.database.write() as transaction:
+        async with self.context.database.begin_transaction() as transaction:
             await transaction.session.exec(
                 update(MailboxSync)
                 .where(*self._build_conditions())
@@ -91,7 +91,7 @@ async def acquire_sync_lease(
         "locked_until": now + LEASE_DURATION,
         "next_sync_at": now + LEASE_DURATION,
     }
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         result = await transaction.session.exec(
             insert(MailboxSync)
             .values(user_id=user_id, **values)

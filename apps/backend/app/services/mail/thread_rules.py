@@ -30,7 +30,7 @@ async def apply_thread_rules(transaction: UserTransaction, new_emails: Sequence[
         for ancestor in _find_answered_emails(reply, received_emails):
             if not ancestor.handled and new_ids & {reply.id, ancestor.id}:
                 ancestor.handled, ancestor.snoozed_until = True, None
-                transaction.save(ancestor)
+                transaction.save_row(ancestor)
 
     for email in emails:
         if email.snoozed_until is None and email.follow_up_at is None:
@@ -42,10 +42,10 @@ async def apply_thread_rules(transaction: UserTransaction, new_emails: Sequence[
         ]
         if email.snoozed_until and any(successor.folder is MailFolder.INBOX for successor in successors):
             email.snoozed_until = None
-            transaction.save(email)
+            transaction.save_row(email)
         if email.follow_up_at and any(_ends_waiting(successor, email) for successor in successors):
             email.follow_up_at = None
-            transaction.save(email)
+            transaction.save_row(email)
 
 
 async def _load_related_emails(

@@ -32,7 +32,7 @@ async def update_emails(
     context: AppContext, user_id: UUID, email_ids: Sequence[str], update: EmailUpdate, triage: Triage | None
 ) -> list[EmailItemPublic]:
     """Skip unknown ids: a message can be deleted in Outlook while the change waits in the device's outbox."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         matches = await transaction.session.exec(
             select(EmailItem).where(EmailItem.user_id == user_id, col(EmailItem.id).in_(email_ids))
         )
@@ -42,9 +42,9 @@ async def update_emails(
             if triage and email.folder is MailFolder.INBOX:
                 override_triage(email, triage)
             if transaction.session.is_modified(email):
-                transaction.save(email)
+                transaction.save_row(email)
         if any(email.is_read_pending for email in emails):
-            transaction.enqueue(push_read_states, user_id)
+            transaction.enqueue_job(push_read_states, user_id)
     return [EmailItemPublic.model_validate(email) for email in emails]
 
 

@@ -21,7 +21,7 @@ from app.services.triage.memory_reasons import erase_reasons_of_memory
 
 async def list_memories(context: AppContext, user_id: UUID) -> Page[MemoryPublic]:
     """The cap keeps the list to one page."""
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         memories = await session.exec(
             select(Memory).where(Memory.user_id == user_id).order_by(col(Memory.updated_at).desc())
         )
@@ -29,7 +29,7 @@ async def list_memories(context: AppContext, user_id: UUID) -> Page[MemoryPublic
 
 
 async def create_memory(context: AppContext, user_id: UUID, request: MemoryCreate) -> MemoryPublic:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         memory = await transaction.session.get(Memory, (user_id, request.id))
         if memory is None:
             if await is_deleted(transaction, Memory, request.id):
@@ -41,7 +41,7 @@ async def create_memory(context: AppContext, user_id: UUID, request: MemoryCreat
 
 
 async def update_memory(context: AppContext, user_id: UUID, memory_id: UUID, fact: str) -> MemoryPublic:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         memory = await transaction.session.get(Memory, (user_id, memory_id))
         if memory is None:
             raise NotFoundError
@@ -54,7 +54,7 @@ async def update_memory(context: AppContext, user_id: UUID, memory_id: UUID, fac
 
 
 async def delete_memory(context: AppContext, user_id: UUID, memory_id: UUID) -> None:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         memory = await transaction.session.get(Memory, (user_id, memory_id))
         if memory is None:
             if await is_deleted(transaction, Memory, memory_id):
@@ -68,7 +68,7 @@ async def delete_memory(context: AppContext, user_id: UUID, memory_id: UUID) -> 
         ]
         await transaction.session.exec(insert(DeletedFact).on_conflict_do_nothing(), params=deleted_facts)
         await erase_reasons_of_memory(transaction, memory_id)
-        await transaction.delete(memory)
+        await transaction.delete_row(memory)
 
 
 async def _save_replacing_duplicates(transaction: UserTransaction, memory: Memory) -> None:
@@ -81,4 +81,4 @@ async def _save_replacing_duplicates(transaction: UserTransaction, memory: Memor
     ]
     if duplicate_ids:
         await transaction.delete_where(Memory, col(Memory.id).in_(duplicate_ids))
-    transaction.save(memory)
+    transaction.save_row(memory)

@@ -97,7 +97,7 @@ async def _save_fact(
     memory.quotation = fact.extracted.quotation.strip()[:MAX_QUOTATION_LENGTH]
     memory.source_conversation_id = conversation_id
     memory.updated_at = fact.stated_at
-    transaction.save(memory)
+    transaction.save_row(memory)
 
 
 async def _was_deleted(transaction: UserTransaction, extracted: ExtractedFact) -> bool:

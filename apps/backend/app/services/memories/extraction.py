@@ -53,14 +53,14 @@ def schedule_extraction(context: AppContext, conversation: Conversation) -> None
 
 
 async def enqueue_idle_conversations(context: AppContext) -> None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         rows = await session.exec(
             select(Conversation.user_id, Conversation.id)
             .where(col(Conversation.extraction_due_at) <= get_utc_now())
             .order_by(col(Conversation.extraction_due_at))
         )
     for user_id, conversation_id in rows.all():
-        await context.jobs.enqueue(JobRequest(extract_memories, (user_id, conversation_id)))
+        await context.jobs.enqueue_job(JobRequest(extract_memories, (user_id, conversation_id)))
 
 
 async def extract_memories(context: AppContext, user_id: UUID, conversation_id: UUID) -> None:
@@ -74,7 +74,7 @@ async def extract_memories(context: AppContext, user_id: UUID, conversation_id: 
         if isinstance(error, OUTAGE_ERRORS) or await _count_failure(context, batch) < MAX_FAILURE_COUNT:
             return
         facts = []
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         await _complete_batch(transaction, batch, facts)
 
 
@@ -84,7 +84,7 @@ def _is_memory_on(user: User) -> bool:
 
 async def _claim_batch(context: AppContext, user_id: UUID, conversation_id: UUID) -> ExtractionBatch | None:
     now = get_utc_now()
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         claim = await session.exec(
             update(Conversation)
             .filter_by(user_id=user_id, id=conversation_id)
@@ -140,7 +140,7 @@ async def _request_facts(context: AppContext, batch: ExtractionBatch) -> list[Su
 
 
 async def _count_failure(context: AppContext, batch: ExtractionBatch) -> int:
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         failure_counts = await transaction.session.exec(
             update(Conversation)
             .filter_by(user_id=batch.user.id, id=batch.conversation_id)

@@ -14,7 +14,7 @@ class NoteChangedError(AppError):
 
 async def delete_note(context: AppContext, user_id: UUID, note_id: UUID, base_version: int | None) -> None:
     """With `base_version`, keep a note that has text which the deleting device has not seen."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         note = await transaction.session.get(Note, (user_id, note_id))
         if note is None:
             if await is_deleted(transaction, Note, note_id):
@@ -22,4 +22,4 @@ async def delete_note(context: AppContext, user_id: UUID, note_id: UUID, base_ve
             raise NotFoundError
         if base_version is not None and base_version < note.content_version:
             raise NoteChangedError
-        await transaction.delete(note)
+        await transaction.delete_row(note)

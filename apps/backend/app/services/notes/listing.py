@@ -33,7 +33,7 @@ async def list_notes(
     if cursor is not None:
         after = decode_cursor(NoteCursor, cursor)
         query = query.where(tuple_(col(Note.updated_at), col(Note.id)) < (after.updated_at, after.id))
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         notes = (await session.exec(query)).all()
 
     page = Page[NotePublic](items=[NotePublic.model_validate(note) for note in notes[:PAGE_SIZE]])

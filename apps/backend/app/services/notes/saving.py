@@ -25,7 +25,7 @@ async def save_note(context: AppContext, user_id: UUID, note_id: UUID, update: N
     update.title = " ".join(update.title.split())
     update.body_html = sanitize_rich_text(update.body_html)
 
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         receipt = await transaction.session.get(NoteSaveReceipt, (user_id, fingerprint))
         if receipt is None:
             saved_note = await _apply_update(transaction, note_id, update)
@@ -45,18 +45,18 @@ async def save_note(context: AppContext, user_id: UUID, note_id: UUID, update: N
 
 async def resolve_conflict(context: AppContext, user_id: UUID, note_id: UUID) -> NotePublic:
     """Turn a conflict copy into an ordinary note."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         note = await transaction.session.get(Note, (user_id, note_id))
         if note is None:
             raise NotFoundError
         note.is_conflict_copy = False
-        transaction.save(note)
+        transaction.save_row(note)
     return NotePublic.model_validate(note)
 
 
 async def prune_save_receipts(context: AppContext) -> None:
     is_expired = col(NoteSaveReceipt.created_at) < get_utc_now() - DELETION_RETENTION
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(delete(NoteSaveReceipt).where(is_expired))
 
 
@@ -83,7 +83,7 @@ async def _apply_update(transaction: UserTransaction, note_id: UUID, update: Not
     note.search_vector = build_search_vector(note.title, note.body_text)
     note.content_version = transaction.version
     note.updated_at = get_utc_now()
-    transaction.save(note)
+    transaction.save_row(note)
     return note
 
 

@@ -60,7 +60,7 @@ async def _build_prompt(
     context: AppContext, user: User, request: AiDraftCreate, *, needs_subject: bool
 ) -> list[PromptMessage]:
     current_text = convert_html_to_text(request.body_html)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         thread = await _list_thread(session, user.id, request.reply_to_email_id or request.forward_email_id)
         writing_samples = await _list_writing_samples(session, user.id, thread)
         original_texts = [f"{email.subject} {email.unique_body_text}" for email in thread[-1:]]

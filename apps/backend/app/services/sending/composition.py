@@ -27,7 +27,7 @@ MESSAGE_ID_PUNCTUATION = "!#$%&'*+/:=?@[]^`{|}"
 
 
 async def compose_message(context: AppContext, draft: Draft) -> OutgoingMessage:
-    async with context.database.read_snapshot() as session:
+    async with context.database.open_snapshot_session() as session:
         user = await session.get_one(User, draft.user_id)
         uploads = await list_uploads(session, draft.user_id, draft.upload_ids)
         if len(uploads) < len(set(draft.upload_ids)):

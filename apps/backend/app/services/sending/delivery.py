@@ -81,7 +81,7 @@ def _create_transport(context: AppContext, user_id: UUID) -> MailTransport:
 async def _set_send_marker(context: AppContext, draft: Draft, prepared_send: PreparedSend) -> None:
     """A compare-and-set that one worker wins, even if a lease expired while its holder was still running."""
     now = get_utc_now()
-    async with context.database.write_for_user(draft.user_id) as transaction:
+    async with context.database.begin_user_transaction(draft.user_id) as transaction:
         stored_draft = await reload_attempt(transaction, draft, DraftStatus.SENDING)
         if stored_draft is None or stored_draft.submitted_at is not None:
             raise SendMarkerTakenError
@@ -94,18 +94,20 @@ async def _set_send_marker(context: AppContext, draft: Draft, prepared_send: Pre
 
 async def _record_deferral(context: AppContext, draft: Draft, retry_after: timedelta) -> None:
     delay = min(max(retry_after, get_backoff(draft)), MAX_SENDING_DURATION)
-    async with context.database.write_for_user(draft.user_id) as transaction:
+    async with context.database.begin_user_transaction(draft.user_id) as transaction:
         stored_draft = await reload_attempt(transaction, draft, DraftStatus.SENDING)
         # A send marker that another worker set must stay.
         if stored_draft and stored_draft.submitted_at == draft.submitted_at:
             stored_draft.submitted_at = None
             stored_draft.due_at = get_utc_now() + delay
-            transaction.enqueue(deliver_draft, draft.user_id, draft.id, delay_seconds=delay.total_seconds())
+            transaction.enqueue_job(
+                deliver_draft, draft.user_id, draft.id, delay_seconds=delay.total_seconds()
+            )
 
 
 async def _record_failure(context: AppContext, draft: Draft, failure: SendFailure) -> None:
     logger.warning("send_failed", draft_id=str(draft.id), failure=failure.value)
-    async with context.database.write_for_user(draft.user_id) as transaction:
+    async with context.database.begin_user_transaction(draft.user_id) as transaction:
         stored_draft = await reload_attempt(transaction, draft, DraftStatus.SENDING, DraftStatus.UNCONFIRMED)
         # If another worker set the send marker, this failure says nothing about that worker's submission.
         if stored_draft and stored_draft.submitted_at == draft.submitted_at:

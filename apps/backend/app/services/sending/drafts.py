@@ -26,7 +26,7 @@ AWAITING_USER_STATUSES = {DraftStatus.FAILED, DraftStatus.HELD, DraftStatus.UNCO
 
 async def request_send(context: AppContext, user: User, request: DraftSend) -> Draft:
     """Start request.attempt of the draft. A replay only returns the draft's status."""
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         stored_draft = await session.get(Draft, (user.id, request.id))
     if stored_draft and not _accepts_attempt(stored_draft, request.attempt):
         return stored_draft
@@ -42,21 +42,21 @@ async def request_send(context: AppContext, user: User, request: DraftSend) -> D
         due_at=None if is_held else get_utc_now(),
     )
 
-    async with context.database.write_for_user(user.id) as transaction:
+    async with context.database.begin_user_transaction(user.id) as transaction:
         # A concurrent request may have started this attempt before the user's lock was taken.
         stored_draft = await transaction.session.get(Draft, (user.id, request.id))
         if stored_draft and not _accepts_attempt(stored_draft, request.attempt):
             return stored_draft
         draft = await transaction.session.merge(draft)
-        transaction.save(draft)
+        transaction.save_row(draft)
         if not is_held:
-            transaction.enqueue(deliver_draft, user.id, draft.id)
+            transaction.enqueue_job(deliver_draft, user.id, draft.id)
     return draft
 
 
 async def discard_draft(context: AppContext, user_id: UUID, draft_id: UUID) -> Draft:
     """Discard a draft that awaits the user's decision, and return any other draft unchanged."""
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         draft = await transaction.session.get(Draft, (user_id, draft_id))
         if draft is None:
             raise NotFoundError
@@ -73,7 +73,7 @@ def _accepts_attempt(draft: Draft, attempt: int) -> bool:
 async def _validate_references(context: AppContext, user_id: UUID, request: DraftSend) -> None:
     if original_id := request.reply_to_email_id or request.forward_email_id:
         await require_known_email(context, user_id, original_id)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         uploads = await list_uploads(session, user_id, request.upload_ids)
     size = sum(upload.size for upload in uploads)
     if size > MAX_ATTACHMENT_BYTES:

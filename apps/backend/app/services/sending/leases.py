@@ -18,7 +18,7 @@ async def lease_draft(
 ) -> Draft | None:
     """Return the draft if it is due and meets conditions. It becomes due again if the job is killed."""
     now = get_utc_now()
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         return await transaction.session.scalar(
             update(Draft)
             .where(col(Draft.user_id) == user_id, col(Draft.id) == draft_id, col(Draft.due_at) <= now)

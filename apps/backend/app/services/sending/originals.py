@@ -32,14 +32,14 @@ class Original:
 async def require_known_email(context: AppContext, user_id: UUID, email_id: str) -> None:
     """A message that left the Inbox counts, since it can be archived while its reply is queued."""
     key = (user_id, email_id)
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         if await session.get(EmailItem, key) is None and await session.get(RemovedEmail, key) is None:
             raise OriginalEmailNotFoundError
 
 
 async def load_original(context: AppContext, user: User, email_id: str) -> Original | None:
     """Return the stored message, or else Graph's. None means that it was permanently deleted."""
-    async with context.database.read_snapshot() as session:
+    async with context.database.open_snapshot_session() as session:
         email = await session.get(EmailItem, (user.id, email_id))
         body = await session.get(EmailBody, (user.id, email_id))
     if email and body:
@@ -58,7 +58,7 @@ async def has_later_received_email(context: AppContext, email: EmailItem) -> boo
     is_later = tuple_(col(EmailItem.received_at), col(EmailItem.conversation_index)) > tuple_(
         literal(email.received_at), literal(email.conversation_index)
     )
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         later_email_id = await session.scalar(
             select(EmailItem.id)
             .where(EmailItem.user_id == email.user_id, EmailItem.thread_id == email.thread_id)

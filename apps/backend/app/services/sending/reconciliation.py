@@ -23,11 +23,11 @@ logger = structlog.get_logger()
 
 async def record_unconfirmed(context: AppContext, draft: Draft) -> None:
     logger.warning("send_unconfirmed", draft_id=str(draft.id))
-    async with context.database.write_for_user(draft.user_id) as transaction:
+    async with context.database.begin_user_transaction(draft.user_id) as transaction:
         if stored_draft := await reload_attempt(transaction, draft, DraftStatus.SENDING):
             set_status(transaction, stored_draft, DraftStatus.UNCONFIRMED)
             stored_draft.due_at = get_utc_now()
-            transaction.enqueue(reconcile_draft, draft.user_id, draft.id)
+            transaction.enqueue_job(reconcile_draft, draft.user_id, draft.id)
 
 
 async def reconcile_draft(context: AppContext, user_id: UUID, draft_id: UUID) -> None:
@@ -38,7 +38,7 @@ async def reconcile_draft(context: AppContext, user_id: UUID, draft_id: UUID) ->
         await record_sent(context, draft)
         return
     now = get_utc_now()
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         if stored_draft := await reload_attempt(transaction, draft, DraftStatus.UNCONFIRMED):
             is_expired = now - draft.updated_at > MAX_RECONCILIATION_DURATION
             stored_draft.due_at = None if is_expired else now + get_backoff(draft)

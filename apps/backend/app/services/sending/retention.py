@@ -20,11 +20,11 @@ async def erase_draft_content(transaction: UserTransaction, draft: Draft) -> Non
     await delete_uploads(transaction.session, draft.user_id, draft.upload_ids)
     draft.to, draft.cc, draft.bcc, draft.upload_ids = [], [], [], []
     draft.subject = draft.body_html = ""
-    transaction.save(draft)
+    transaction.save_row(draft)
 
 
 async def erase_sent_drafts(context: AppContext) -> None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         keys = await session.exec(
             select(Draft.user_id, Draft.id).where(
                 Draft.status == DraftStatus.SENT,
@@ -33,7 +33,7 @@ async def erase_sent_drafts(context: AppContext) -> None:
             )
         )
     for user_id, draft_id in keys:
-        async with context.database.write_for_user(user_id) as transaction:
+        async with context.database.begin_user_transaction(user_id) as transaction:
             await erase_draft_content(
                 transaction, await transaction.session.get_one(Draft, (user_id, draft_id))
             )
@@ -43,7 +43,7 @@ async def prune_uploads(context: AppContext) -> None:
     is_referenced = exists().where(
         col(Draft.user_id) == Upload.user_id, col(Upload.id) == func.any(Draft.upload_ids)
     )
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         await transaction.session.exec(
             delete(Upload).where(
                 col(Upload.created_at) < get_utc_now() - UNREFERENCED_UPLOAD_RETENTION, ~is_referenced

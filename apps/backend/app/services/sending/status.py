@@ -21,7 +21,7 @@ def set_status(transaction: UserTransaction, draft: Draft, status: DraftStatus) 
     draft.status = status
     draft.updated_at = get_utc_now()
     draft.due_at = None
-    transaction.save(draft)
+    transaction.save_row(draft)
 
 
 def get_backoff(draft: Draft) -> timedelta:
@@ -37,7 +37,7 @@ async def reload_attempt(transaction: UserTransaction, draft: Draft, *statuses: 
 
 
 async def record_sent(context: AppContext, draft: Draft) -> None:
-    async with context.database.write_for_user(draft.user_id) as transaction:
+    async with context.database.begin_user_transaction(draft.user_id) as transaction:
         stored_draft = await reload_attempt(transaction, draft, DraftStatus.SENDING, DraftStatus.UNCONFIRMED)
         if stored_draft is None:
             return
@@ -46,4 +46,4 @@ async def record_sent(context: AppContext, draft: Draft) -> None:
         if draft.ai_assisted:
             await record_activity(transaction, ActivityType.AI_DRAFT_SENT, draft.id)
         for delay_seconds in SENT_COPY_SYNC_DELAYS_SECONDS:
-            transaction.enqueue(sync_mailbox, draft.user_id, delay_seconds=delay_seconds)
+            transaction.enqueue_job(sync_mailbox, draft.user_id, delay_seconds=delay_seconds)

@@ -53,7 +53,7 @@ async def store_upload(
     if upload.size > MAX_ATTACHMENT_BYTES:
         raise AttachmentsTooLargeError(upload.size)
 
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         session = transaction.session
         inserted_id = await session.scalar(
             insert(Upload).values(upload.model_dump()).on_conflict_do_nothing().returning(col(Upload.id))

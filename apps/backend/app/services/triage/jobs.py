@@ -51,7 +51,7 @@ class _Batch:
 
 async def triage_pending_mail(context: AppContext, user_id: UUID) -> None:
     """Classify the newest threads, and leave the rest to the backfill queue so that no other user waits."""
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user = await session.get(User, user_id)
     if user is None or user.status is UserStatus.REMOVED:
         return
@@ -60,10 +60,10 @@ async def triage_pending_mail(context: AppContext, user_id: UUID) -> None:
             return
         await _triage_batch(context, user, lease_holder_id)
     # Checked after the release, because a job that found the lease taken has left its mail to this one.
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         is_unfinished = await has_due_mail(session, user_id)
     if is_unfinished:
-        await context.jobs.enqueue(JobRequest(triage_mail_backlog, (user_id,)))
+        await context.jobs.enqueue_job(JobRequest(triage_mail_backlog, (user_id,)))
 
 
 async def triage_mail_backlog(context: AppContext, user_id: UUID) -> None:
@@ -72,14 +72,14 @@ async def triage_mail_backlog(context: AppContext, user_id: UUID) -> None:
 
 async def enqueue_overdue_triage(context: AppContext) -> None:
     """Recover mail whose job was lost, and retry "Not classified" mail."""
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         user_ids = await session.exec(select(col(EmailItem.user_id)).where(build_due_condition()).distinct())
     for user_id in user_ids:
-        await context.jobs.enqueue(JobRequest(triage_mail_backlog, (user_id,)))
+        await context.jobs.enqueue_job(JobRequest(triage_mail_backlog, (user_id,)))
 
 
 async def _triage_batch(context: AppContext, user: User, lease_holder_id: UUID) -> None:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         threads = await load_due_threads(session, user.id)
         batch = _Batch(
             user,
@@ -96,7 +96,7 @@ async def _triage_thread(context: AppContext, batch: _Batch, thread: DueThread) 
     emails_for_model = []
     for email in thread.due_emails:
         if result := _classify_without_model(batch, thread, email):
-            async with context.database.write_for_user(batch.user.id) as transaction:
+            async with context.database.begin_user_transaction(batch.user.id) as transaction:
                 await store_result(transaction, [email], result)
         else:
             emails_for_model.append(email)
@@ -133,10 +133,10 @@ async def _triage_with_model(
             )
     except ModelError as error:
         logger.warning("triage_failed", code=error.code)
-        async with context.database.write_for_user(batch.user.id) as transaction:
+        async with context.database.begin_user_transaction(batch.user.id) as transaction:
             await store_failure(
                 transaction, new_emails, is_outage=not isinstance(error, MESSAGE_SPECIFIC_ERRORS)
             )
     else:
-        async with context.database.write_for_user(batch.user.id) as transaction:
+        async with context.database.begin_user_transaction(batch.user.id) as transaction:
             await store_result(transaction, new_emails, result)

@@ -22,7 +22,7 @@ async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[UUID
     now = get_utc_now()
     holder_id = uuid4()
     lease = {"holder_id": holder_id, "expires_at": now + LEASE_DURATION}
-    async with context.database.write() as transaction:
+    async with context.database.begin_transaction() as transaction:
         acquired_id = await transaction.session.scalar(
             insert(TriageLease)
             .values(user_id=user_id, **lease)
@@ -34,7 +34,7 @@ async def lease_triage(context: AppContext, user_id: UUID) -> AsyncIterator[UUID
     try:
         yield acquired_id
     finally:
-        async with context.database.write() as transaction:
+        async with context.database.begin_transaction() as transaction:
             await transaction.session.exec(
                 delete(TriageLease).where(
                     col(TriageLease.user_id) == user_id, col(TriageLease.holder_id) == holder_id
@@ -49,7 +49,7 @@ async def renew_lease_for_emails(
     stored_count = select(func.count()).where(
         col(EmailItem.user_id) == user_id, col(EmailItem.id).in_([email.id for email in emails])
     )
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         renewal = await session.exec(
             update(TriageLease)
             .filter_by(user_id=user_id, holder_id=holder_id)

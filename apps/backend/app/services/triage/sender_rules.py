@@ -29,17 +29,17 @@ async def load_sender_rules(session: AsyncSession, user_id: UUID) -> dict[str, S
 async def save_sender_rule(
     context: AppContext, user_id: UUID, address: str, body: SenderRuleUpdate
 ) -> SenderRule:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         rule = await transaction.session.merge(
             SenderRule(user_id=user_id, id=address, sender_name=body.sender_name, triage=body.triage)
         )
-        transaction.save(rule)
+        transaction.save_row(rule)
         await _move_open_mail(transaction, rule)
     return rule
 
 
 async def delete_sender_rule(context: AppContext, user_id: UUID, address: str) -> None:
-    async with context.database.write_for_user(user_id) as transaction:
+    async with context.database.begin_user_transaction(user_id) as transaction:
         await transaction.delete_where(SenderRule, col(SenderRule.id) == address)
 
 

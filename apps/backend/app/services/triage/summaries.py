@@ -28,7 +28,7 @@ class SummaryUnavailableError(AppError):
 
 
 async def summarize_thread(context: AppContext, user: User, thread_id: str) -> ThreadSummary:
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         emails = await _load_thread(session, user.id, thread_id)
         summary = await session.get(ThreadSummary, (user.id, thread_id))
     if summary and (summary.last_email_id, summary.message_count) == (emails[-1].id, len(emails)):
@@ -42,13 +42,13 @@ async def summarize_thread(context: AppContext, user: User, thread_id: str) -> T
         last_email_id=emails[-1].id,
         message_count=len(emails),
     )
-    async with context.database.write_for_user(user.id) as transaction:
+    async with context.database.begin_user_transaction(user.id) as transaction:
         # The text of mail that was erased during the model call must not come back.
         stored_emails = await _load_thread(transaction.session, user.id, thread_id)
         if {email.id for email in emails} - {email.id for email in stored_emails}:
             raise SummaryUnavailableError
         summary = await transaction.session.merge(summary)
-        transaction.save(summary)
+        transaction.save_row(summary)
     return summary
 
 

@@ -137,7 +137,7 @@ class ProposeSnooze(ProposalTool):
 async def _resolve_threads(context: ToolContext, source_ids: Sequence[str]) -> tuple[list[str], list[str]]:
     """Return the threads' subjects and the ids of their open messages, so that later mail is unaffected."""
     subjects_by_thread_id = {email.thread_id: email.subject for email in map(context.get_email, source_ids)}
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         email_ids = await retrieval.list_open_email_ids(session, context.user.id, list(subjects_by_thread_id))
     if not email_ids:
         raise ToolError("These threads are already done.")

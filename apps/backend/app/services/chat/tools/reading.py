@@ -27,7 +27,7 @@ class SearchMail(Tool):
 
     async def run(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.SEARCH_MAIL)
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             emails = await search_emails(session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT)
         return _write_sources(context, emails, max_result_tokens, self.query)
 
@@ -41,7 +41,7 @@ class ReadThread(Tool):
     async def run(self, context: ToolContext, max_result_tokens: int) -> str:
         email = context.get_email(self.mail_id)
         context.progress.report_activity(ReplyActivity.READ_THREAD)
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             emails = await retrieval.list_thread_emails(session, context.user.id, email.thread_id)
         return _write_sources(context, emails, max_result_tokens)
 
@@ -54,7 +54,7 @@ class SearchNotes(Tool):
 
     async def run(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.SEARCH_NOTES)
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             notes = await search_notes(session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT)
         return _write_sources(context, notes, max_result_tokens, self.query)
 
@@ -68,7 +68,7 @@ class ListEvents(Tool):
 
     async def run(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.LIST_EVENTS)
-        async with context.database.read() as session:
+        async with context.database.open_session() as session:
             events = await list_events(session, context.user, self.first_date, self.day_count)
         writer = ContextWriter(context.progress.sources, context.timezone, max_result_tokens)
         for event in events:

@@ -25,7 +25,7 @@ async def _is_known_address(context: ToolContext, address: str) -> bool:
     """A stranger can choose any display name, such as "Maya" or "Invoice"."""
     if address.lower().rpartition("@")[2] == context.user.email.rpartition("@")[2]:
         return True
-    async with context.database.read() as session:
+    async with context.database.open_session() as session:
         return await retrieval.has_sent_mail_to(session, context.user.id, address)
 
 
