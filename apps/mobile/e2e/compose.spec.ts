@@ -50,8 +50,8 @@ test('Reply all reaches the other recipients in the same thread', async ({
 
   expect((await waitForDelivery(member)).split('\r\n')).toEqual(
     expect.arrayContaining([
-      'To: maya@partner.example',
-      'Cc: jonas@partner.example',
+      'To: Maya Okafor <maya@partner.example>',
+      `Cc: ${cc}`,
       `In-Reply-To: ${messageId}`,
     ]),
   );
@@ -70,14 +70,14 @@ test.describe('Reply with AI on group mail', () => {
   test('answers everyone', async ({ page, member }) => {
     await getButton(page, 'Send').click();
 
-    expect(await waitForDelivery(member)).toContain('\r\nCc: jonas@partner.example');
+    expect(await waitForDelivery(member)).toContain('\r\nCc: Jonas Weber <jonas@partner.example>');
   });
 
   test('can be narrowed to the sender', async ({ page, member }) => {
     await getButton(page, 'Answer the sender only').click();
     await getButton(page, 'Send').click();
 
-    expect(await waitForDelivery(member)).not.toContain('\r\nCc: jonas@partner.example');
+    expect(await waitForDelivery(member)).not.toContain('\r\nCc:');
   });
 });
 

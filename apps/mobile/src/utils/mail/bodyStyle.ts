@@ -1,14 +1,8 @@
 import type { ColorScheme, ThemeColors } from '@/constants/colors';
-import { WEB_FONT_FAMILY } from '@/platform/webFonts';
 
 // The server's sanitizer writes every attribute value in double quotes.
 const IMAGE_TAG_PATTERN = /<img\b(?:"[^"]*"|[^">])*>/g;
 const STYLE_ATTRIBUTE_PATTERN = /\sstyle="[^"]*"/g;
-
-// Phones lack Outlook's default fonts, and a web view would substitute a serif.
-const OUTLOOK_FONT_SELECTOR = ['aptos', 'calibri', 'segoe']
-  .map((fontName) => `[style*="${fontName}" i], [face*="${fontName}" i]`)
-  .join(', ');
 
 /** The server delivers a remote image without `src`, so that it loads only when asked for. */
 export function restoreRemoteImages(html: string): string {
@@ -24,7 +18,6 @@ export function buildBodyCss(colors: ThemeColors, colorScheme: ColorScheme): str
   const baseCss = `
     :root { color-scheme: ${colorScheme}; }
     body { color: ${colors.text}; background: ${colors.card}; font-size: 16px; line-height: 1.5; }
-    ${OUTLOOK_FONT_SELECTOR} { font-family: ${WEB_FONT_FAMILY} !important; }
     p { margin: 0 0 8px; }
     p:last-child { margin-bottom: 0; }
     a { color: ${colors.primaryText}; }
