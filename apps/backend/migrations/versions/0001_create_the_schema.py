@@ -24,6 +24,7 @@ def upgrade() -> None:
         sa.Column("ends_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", "ends_at", name=op.f("pk_rate_limit_windows")),
+        prefixes=["UNLOGGED"],
     )
     op.create_table(
         "users",
