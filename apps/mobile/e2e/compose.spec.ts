@@ -3,6 +3,7 @@ import {
   openMailboxList,
   openThread,
   SEND_TIMEOUT,
+  waitForDeliveredHeaders,
   waitForDelivery,
   writeNewMail,
 } from './support/compose';
@@ -48,7 +49,7 @@ test('Reply all reaches the other recipients in the same thread', async ({
   await getField(page, 'Message').fill('Approved.');
   await getButton(page, 'Send').click();
 
-  expect((await waitForDelivery(member)).split('\r\n')).toEqual(
+  expect((await waitForDeliveredHeaders(member)).split('\r\n')).toEqual(
     expect.arrayContaining([
       'To: Maya Okafor <maya@partner.example>',
       `Cc: ${cc}`,
@@ -70,14 +71,16 @@ test.describe('Reply with AI on group mail', () => {
   test('answers everyone', async ({ page, member }) => {
     await getButton(page, 'Send').click();
 
-    expect(await waitForDelivery(member)).toContain('\r\nCc: Jonas Weber <jonas@partner.example>');
+    expect(await waitForDeliveredHeaders(member)).toContain(
+      '\r\nCc: Jonas Weber <jonas@partner.example>',
+    );
   });
 
   test('can be narrowed to the sender', async ({ page, member }) => {
     await getButton(page, 'Answer the sender only').click();
     await getButton(page, 'Send').click();
 
-    expect(await waitForDelivery(member)).not.toContain('\r\nCc:');
+    expect(await waitForDeliveredHeaders(member)).not.toContain('\r\nCc:');
   });
 });
 

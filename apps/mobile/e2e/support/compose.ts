@@ -43,3 +43,9 @@ export async function waitForDelivery(member: Member): Promise<string> {
   const [rawMime = ''] = await member.listDeliveries();
   return rawMime;
 }
+
+/** Omits the body, whose quoted history repeats the original's From, To and Cc lines. */
+export async function waitForDeliveredHeaders(member: Member): Promise<string> {
+  const [headers = ''] = (await waitForDelivery(member)).split('\r\n\r\n');
+  return headers;
+}
