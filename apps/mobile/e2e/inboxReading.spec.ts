@@ -207,6 +207,8 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {
       await member.addEvent({ subject: 'Offsite', start, end, isAllDay: true });
       await member.syncMail();
       await openApp('/inbox');
+      // A reload while the browser is still creating the SQLite files leaves one half written.
+      await expect(page.getByRole('button', { name: 'Today: No meetings' })).toBeVisible();
       // Without an offset, the browser parses the time in its own zone.
       const localNoon = await page.evaluate((time) => Date.parse(time), `${date}T12:00`);
 
