@@ -45,15 +45,15 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
     meeting = await _load_meeting(context, exchange.conversation)
     query = _build_query(exchange.message.content, meeting)
     async with asyncio.TaskGroup() as tasks:
-        # These three take longest in PostgreSQL, so they run beside the other queries.
+        # The full-text searches take longest, so they run beside the other queries.
         matching_emails = tasks.create_task(_find_matching_emails(context, user.id, query))
         matching_notes = tasks.create_task(_find_matching_notes(context, user.id, query))
-        needs_action_emails = tasks.create_task(_list_needs_action_emails(context, user.id))
         async with context.database.open_session() as session:
             history = await retrieval.list_earlier_messages(session, exchange.message)
             memories = await find_relevant_memories(session, user.id, query)
             mail_status = await session.scalar(MAIL_STATUS_QUERY, {"user_id": user.id})
             events = await list_events(session, user, today)
+            needs_action_emails = await retrieval.list_needs_action_emails(session, user.id)
             waiting_emails = await retrieval.list_waiting_emails(session, user.id)
     return Grounding(
         query=query,
@@ -64,7 +64,7 @@ async def load_grounding(context: AppContext, exchange: Exchange, today: date) -
         meeting=meeting,
         matching_emails=matching_emails.result(),
         matching_notes=matching_notes.result(),
-        needs_action_emails=needs_action_emails.result(),
+        needs_action_emails=needs_action_emails,
         waiting_emails=waiting_emails,
     )
 
@@ -84,11 +84,6 @@ async def _find_matching_emails(context: AppContext, user_id: UUID, query: str) 
 async def _find_matching_notes(context: AppContext, user_id: UUID, query: str) -> list[Note]:
     async with context.database.open_session() as session:
         return await search_notes(session, user_id, query, limit=MATCHING_NOTE_COUNT)
-
-
-async def _list_needs_action_emails(context: AppContext, user_id: UUID) -> list[EmailItem]:
-    async with context.database.open_session() as session:
-        return await retrieval.list_needs_action_emails(session, user_id)
 
 
 def _build_query(question: str, meeting: CalendarEvent | None) -> str:
