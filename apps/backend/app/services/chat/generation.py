@@ -53,7 +53,7 @@ async def _write_reply(context: AppContext, exchange: Exchange, progress: ReplyP
         logger.error("reply_failed", exc_info=error)
         return INTERRUPTED_ERROR_CODE
     finally:
-        progress.finish()
+        progress.mark_finished()
     return None
 
 

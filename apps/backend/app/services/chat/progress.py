@@ -43,7 +43,7 @@ class ReplyProgress:
         self._activities = [*(other for other in self._activities if other is not activity), activity]
         self.changed.set()
 
-    def finish(self) -> None:
+    def mark_finished(self) -> None:
         self.finished.set()
         self.changed.set()
 

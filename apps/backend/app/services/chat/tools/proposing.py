@@ -33,7 +33,7 @@ class ProposalTool(Tool):
     @abstractmethod
     async def build_proposal(self, context: ToolContext) -> Proposal: ...
 
-    async def run(self, context: ToolContext, max_result_tokens: int) -> str:
+    async def execute_call(self, context: ToolContext, max_result_tokens: int) -> str:
         proposals = context.progress.proposals
         if len(proposals) >= MAX_PROPOSALS_PER_REPLY:
             raise ToolError(f"A reply has at most {MAX_PROPOSALS_PER_REPLY} proposals.")

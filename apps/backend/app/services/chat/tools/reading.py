@@ -25,7 +25,7 @@ class SearchMail(Tool):
 
     query: str = Field(min_length=1)
 
-    async def run(self, context: ToolContext, max_result_tokens: int) -> str:
+    async def execute_call(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.SEARCH_MAIL)
         async with context.database.open_session() as session:
             emails = await search_emails(session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT)
@@ -38,7 +38,7 @@ class ReadThread(Tool):
 
     mail_id: str
 
-    async def run(self, context: ToolContext, max_result_tokens: int) -> str:
+    async def execute_call(self, context: ToolContext, max_result_tokens: int) -> str:
         email = context.get_email(self.mail_id)
         context.progress.report_activity(ReplyActivity.READ_THREAD)
         async with context.database.open_session() as session:
@@ -52,7 +52,7 @@ class SearchNotes(Tool):
 
     query: str = Field(min_length=1)
 
-    async def run(self, context: ToolContext, max_result_tokens: int) -> str:
+    async def execute_call(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.SEARCH_NOTES)
         async with context.database.open_session() as session:
             notes = await search_notes(session, context.user.id, self.query, limit=SEARCH_RESULT_COUNT)
@@ -66,7 +66,7 @@ class ListEvents(Tool):
     first_date: date = Field(lt=date(9999, 1, 1))
     day_count: int = Field(default=1, ge=1, le=14)
 
-    async def run(self, context: ToolContext, max_result_tokens: int) -> str:
+    async def execute_call(self, context: ToolContext, max_result_tokens: int) -> str:
         context.progress.report_activity(ReplyActivity.LIST_EVENTS)
         async with context.database.open_session() as session:
             events = await list_events(session, context.user, self.first_date, self.day_count)

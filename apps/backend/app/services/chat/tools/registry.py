@@ -29,7 +29,7 @@ TOOL_DEFINITION_TOKENS = estimate_tokens(
 async def run_tool_call(context: ToolContext, call: ToolCall, max_result_tokens: int) -> str:
     """Return the tool's result, or an error that the model can act on."""
     try:
-        return await _parse_call(call).run(context, max_result_tokens)
+        return await _parse_call(call).execute_call(context, max_result_tokens)
     except ToolError as error:
         return f"Error: {error}"
 
